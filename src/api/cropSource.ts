@@ -1,0 +1,7 @@
+import type { ApiClients } from './apiClients';
+
+export type CropSource = object;
+
+export function createCropSource(_clients: ApiClients): CropSource {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { ApiClients } from './apiClients';
+
+export type DiagnosticSource = object;
+
+export function createDiagnosticSource(_clients: ApiClients): DiagnosticSource {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { ApiClients } from './apiClients';
+
+export type MatrixSource = object;
+
+export function createMatrixSource(_clients: ApiClients): MatrixSource {
+  return {};
+}

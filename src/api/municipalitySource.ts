@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { getGeometryBounds } from '../domain/bounds';
+import { deduplicateByKey } from '../domain/collections';
+import { toLatLon, type LatLon } from '../domain/geo';
+import { isInseeCode } from '../domain/inseeCode';
+import type { Municipality } from '../domain/municipality';
+import type { ApiClients } from './apiClients';
+import { parseMultiPolygon } from './parseGeometry';
+import { parseRecords } from './parseReply';
+
+export type MunicipalitySource = {
+  /**
+   * Searches by name, or by five-character code. INSEE codes and postcodes overlap, so a code
+   * returns the municipality with that INSEE code first, then those with that postcode.
+   */
+  searchMunicipalities(text: string, signal?: AbortSignal): Promise<Municipality[]>;
+  /** Returns the commune (never an arrondissement) that contains `point`; null outside France. */
+  findMunicipalityAt(point: LatLon, signal?: AbortSignal): Promise<Municipality | null>;
+};
+
+const NAME_RESULT_COUNT = 15;
+/** A rural postcode serves up to 46 communes. */
+const POSTCODE_RESULT_COUNT = 60;
+
+const communeSchema = z.object({
+  code: z.string().refine(isInseeCode),
+  nom: z.string(),
+  codesPostaux: z.array(z.string()).default([]),
+  centre: z.object({ coordinates: z.tuple([z.number(), z.number()]) }).nullish(),
+  bbox: z.unknown().optional(),
+});
+
+function parseMunicipality(item: unknown): Municipality | null {
+  const commune = communeSchema.safeParse(item).data;
+  if (!commune) return null;
+  const boundingPolygon = parseMultiPolygon(commune.bbox);
+  return {
+    inseeCode: commune.code,
+    name: commune.nom,
+    postcodes: commune.codesPostaux,
+    center: commune.centre ? toLatLon(commune.centre.coordinates) : null,
+    bounds: boundingPolygon && getGeometryBounds(boundingPolygon),
+  };
+}
+
+export function createMunicipalitySource({ http }: ApiClients): MunicipalitySource {
+  async function listMunicipalities(
+    filterParams: Record<string, string>,
+    signal?: AbortSignal,
+  ): Promise<Municipality[]> {
+    const params = {
+      type: 'commune-actuelle,arrondissement-municipal',
+      fields: Object.keys(communeSchema.shape).join(','),
+      limit: String(NAME_RESULT_COUNT),
+      ...filterParams,
+    };
+    const items = await http.fetchJson(
+      { source: 'municipalities', endpoint: 'municipalities', path: '/communes', params, signal },
+      z.array(z.unknown()),
+    );
+    const { records } = await parseRecords('municipalities', items, parseMunicipality);
+    return records;
+  }
+
+  return {
+    async searchMunicipalities(text, signal) {
+      const code = text.replace(/\s/g, '').toUpperCase();
+      if (code === '') return [];
+      if (!isInseeCode(code)) {
+        return listMunicipalities({ nom: text.trim(), boost: 'population' }, signal);
+      }
+      const matches = await Promise.all([
+        listMunicipalities({ code }, signal),
+        listMunicipalities({ codePostal: code, limit: String(POSTCODE_RESULT_COUNT) }, signal),
+      ]);
+      return deduplicateByKey(matches.flat(), (municipality) => municipality.inseeCode);
+    },
+
+    async findMunicipalityAt({ lat, lon }, signal) {
+      const params = { lat: lat.toFixed(6), lon: lon.toFixed(6), type: 'commune-actuelle' };
+      const [municipality] = await listMunicipalities(params, signal);
+      return municipality ?? null;
+    },
+  };
+}

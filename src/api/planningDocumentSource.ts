@@ -1,0 +1,7 @@
+import type { ApiClients } from './apiClients';
+
+export type PlanningDocumentSource = object;
+
+export function createPlanningDocumentSource(_clients: ApiClients): PlanningDocumentSource {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { ApiClients } from './apiClients';
+
+export type TransactionSource = object;
+
+export function createTransactionSource(_clients: ApiClients): TransactionSource {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { ApiClients } from './apiClients';
+
+export type UrbanRuleSource = object;
+
+export function createUrbanRuleSource(_clients: ApiClients): UrbanRuleSource {
+  return {};
+}

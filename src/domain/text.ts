@@ -1,0 +1,28 @@
+/** Returns lower-case words without accents or punctuation, for searching and sorting. */
+export function normalizeText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replaceAll('œ', 'oe')
+    .replaceAll('æ', 'ae')
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim();
+}
+
+/** Orders by code unit, which suits normalized text and ISO dates. */
+export function compareText(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+/** Returns a predicate that accepts normalized text containing every word of `searchText`. */
+export function createTextMatcher(searchText: string): (normalizedText: string) => boolean {
+  const words = normalizeText(searchText).split(' ');
+  return (normalizedText) => words.every((word) => normalizedText.includes(word));
+}
+
+/** Joins the non-empty parts with a middle dot. */
+export function joinDetails(parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
