@@ -1,0 +1,6 @@
+import type { PermitSource } from '../../src/api/permitSource';
+import type { FakeContext } from './fakeContext';
+
+export function createFakePermitSource(_context: FakeContext): PermitSource {
+  return {};
+}

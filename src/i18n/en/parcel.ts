@@ -1,0 +1,18 @@
+export const parcel = {
+  title: 'Parcel {{label}}',
+  nearbyAddress: '{{distance}} from {{address}}',
+  registeredArea: 'Registered area',
+  measuredArea: 'Measured area',
+  areaTile: { registered: 'Area', measured: 'Measured' },
+  generateDocument: 'Generate document',
+  copyCoordinates: 'Copy coordinates',
+  coordinates: 'Coordinates',
+  permitsNearby: 'Permits nearby',
+  identification: 'Identification',
+  reference: 'Reference',
+  municipality: 'Municipality',
+  addresses_one: 'Address',
+  addresses_other: '{{count, integer}} addresses',
+  noAddress: 'No address is recorded on or near this parcel.',
+  nearbyAddressNote: 'Nearby address, {{distance}} away. This parcel has none of its own.',
+};

@@ -1,0 +1,44 @@
+import type { Translations } from '../en';
+import { common } from './common';
+import { documents } from './documents';
+import { drawing } from './drawing';
+import { exports } from './exports';
+import { failures } from './failures';
+import { map } from './map';
+import { matrix } from './matrix';
+import { municipalities } from './municipalities';
+import { overlays } from './overlays';
+import { parcel } from './parcel';
+import { pdf } from './pdf';
+import { planningDocuments } from './planningDocuments';
+import { prospecting } from './prospecting';
+import { prospectingData } from './prospectingData';
+import { risks } from './risks';
+import { search } from './search';
+import { settings } from './settings';
+import { transactions } from './transactions';
+import { urbanPlan } from './urbanPlan';
+import { zoning } from './zoning';
+
+export const fr: Translations = {
+  common,
+  documents,
+  drawing,
+  exports,
+  failures,
+  map,
+  matrix,
+  municipalities,
+  overlays,
+  parcel,
+  pdf,
+  planningDocuments,
+  prospecting,
+  prospectingData,
+  risks,
+  search,
+  settings,
+  transactions,
+  urbanPlan,
+  zoning,
+};

@@ -1,0 +1,44 @@
+import type { ParcelAddresses } from '../../domain/address';
+import { createAddressMatcher, NEARBY_ADDRESS_RADIUS_M } from '../../domain/addressMatcher';
+import { expandBounds, getGeometryBounds } from '../../domain/bounds';
+import type { Parcel } from '../../domain/parcel';
+import type { ParcelReference } from '../../domain/parcelReference';
+import { getTileBounds, type TileCoordinate } from '../../domain/webMercator';
+import type { Query } from '../query';
+import type { ServiceContext } from '../serviceContext';
+import { createCachedQuery } from './cachedQuery';
+
+/** Parcels load by cells of this tile grid, about 400 m wide, so no request names an exact point. */
+export const PARCEL_CELL_ZOOM = 16;
+
+export function getParcelCellQuery(context: ServiceContext, cell: TileCoordinate): Query<Parcel[]> {
+  return createCachedQuery(context, ['parcelCell', cell.x, cell.y], async () => {
+    const { records } = await context.sources.parcels.listParcelsInBounds(getTileBounds(cell));
+    return records;
+  });
+}
+
+/** Returns the parcels with the section and number of `reference`, under every prefix. */
+export function getParcelsByNumberQuery(
+  { sources }: ServiceContext,
+  { inseeCode, section, number }: ParcelReference,
+): Query<Parcel[]> {
+  return {
+    queryKey: ['parcelsByNumber', inseeCode, section, number],
+    queryFn: () => sources.parcels.findParcelsByNumber({ inseeCode, section, number }),
+  };
+}
+
+export function getParcelAddressesQuery(
+  context: ServiceContext,
+  parcel: Parcel,
+): Query<ParcelAddresses> {
+  return createCachedQuery(context, ['parcelAddresses', parcel.id], async () => {
+    const bounds = expandBounds(getGeometryBounds(parcel.geometry), NEARBY_ADDRESS_RADIUS_M);
+    const [addresses, links] = await Promise.all([
+      context.sources.addresses.listAddresses(bounds),
+      context.sources.addresses.listAddressLinks(bounds),
+    ]);
+    return createAddressMatcher(addresses.records, links.records)(parcel);
+  });
+}
