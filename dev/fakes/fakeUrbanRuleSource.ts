@@ -1,6 +1,14 @@
 import type { UrbanRuleSource } from '../../src/api/urbanRuleSource';
-import type { FakeContext } from './fakeContext';
+import { simulateRequest, type FakeContext } from './fakeContext';
 
-export function createFakeUrbanRuleSource(_context: FakeContext): UrbanRuleSource {
-  return {};
+export function createFakeUrbanRuleSource(context: FakeContext): UrbanRuleSource {
+  return {
+    isUnderNationalRules: (inseeCode, signal) =>
+      simulateRequest(
+        context,
+        'urbanPlan',
+        { getRecords: () => inseeCode !== context.fixture.municipality.inseeCode, empty: false },
+        signal,
+      ),
+  };
 }
