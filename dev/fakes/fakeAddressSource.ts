@@ -1,0 +1,40 @@
+import type { AddressSource } from '../../src/api/addressSource';
+import type { Address, AddressLink } from '../../src/domain/address';
+import { expandBounds, isPointInBounds } from '../../src/domain/bounds';
+import type { Bounds } from '../../src/domain/geo';
+import { EMPTY_LIST, simulateRequest, toRecordList, type FakeContext } from './fakeContext';
+
+/** An address point on the road is at most this far from its parcel. */
+const MAX_ADDRESS_OFFSET_M = 5;
+
+export function createFakeAddressSource(context: FakeContext): AddressSource {
+  function findAddresses(bounds: Bounds): Address[] {
+    return context.fixture
+      .findPlots(expandBounds(bounds, MAX_ADDRESS_OFFSET_M))
+      .flatMap((plot) => plot.addresses)
+      .filter((address) => isPointInBounds(address.point, bounds));
+  }
+
+  function findLinks(bounds: Bounds): AddressLink[] {
+    const parcelIds = new Set(context.fixture.findPlots(bounds).map((plot) => plot.parcel.id));
+    return context.fixture.addressLinks.filter((link) => parcelIds.has(link.parcelId));
+  }
+
+  return {
+    listAddresses: (bounds, options) =>
+      simulateRequest(
+        context,
+        'addresses',
+        { getRecords: () => toRecordList(findAddresses(bounds), options), empty: EMPTY_LIST },
+        options?.signal,
+      ),
+
+    listAddressLinks: (bounds, options) =>
+      simulateRequest(
+        context,
+        'addresses',
+        { getRecords: () => toRecordList(findLinks(bounds), options), empty: EMPTY_LIST },
+        options?.signal,
+      ),
+  };
+}
