@@ -38,6 +38,13 @@ export function mergeBounds(boundsList: Bounds[]): Bounds {
   return merged;
 }
 
+/** Returns the smallest bounds that contain `points`, which is not empty. */
+export function getPathBounds(points: LatLon[]): Bounds {
+  return mergeBounds(
+    points.map(({ lat, lon }) => ({ west: lon, south: lat, east: lon, north: lat })),
+  );
+}
+
 export function expandBounds(bounds: Bounds, marginM: number): Bounds {
   const metersPerDegree = getMetersPerDegree(getBoundsCenter(bounds).lat);
   const lonMargin = marginM / metersPerDegree.x;

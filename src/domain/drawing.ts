@@ -12,6 +12,8 @@ const MIN_SEGMENT_LENGTH_M = 0.01;
 /** The shape being drawn. */
 export type Drawing = { kind: ShapeKind; points: LatLon[] };
 
+export const EMPTY_DRAWING: Drawing = { kind: 'polygon', points: [] };
+
 export type DrawingMeasurement =
   | { status: 'incomplete' }
   | { status: 'selfIntersecting' }

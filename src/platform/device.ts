@@ -58,6 +58,7 @@ export type Device = {
   playHaptic(effect: HapticEffect): void;
   /** Opens an HTTPS URL in the browser. */
   openUrl(url: string): Promise<void>;
-  openSystemSettings(): Promise<void>;
+  /** iOS only lets an app open its own page, whatever `page` is. */
+  openSystemSettings(page: 'app' | 'location'): Promise<void>;
   hideSplashScreen(): void;
 };

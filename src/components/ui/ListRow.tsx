@@ -5,12 +5,14 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 
-export type ListRowProps = Pick<PressableProps, 'role' | 'aria-checked'> & {
+export type ListRowProps = Pick<PressableProps, 'role' | 'aria-checked' | 'accessibilityHint'> & {
   title: string;
   subtitle?: string;
   subtitleColor?: ColorName;
   icon?: IconName;
   iconColor?: ColorName;
+  /** A picture in place of the icon. */
+  leading?: ReactNode;
   /** Shown under the subtitle. */
   children?: ReactNode;
   /** Part of the row's own touch target. A pressable row shows a chevron by default. */
@@ -29,6 +31,7 @@ export function ListRow({
   subtitleColor = 'textMuted',
   icon,
   iconColor,
+  leading,
   children,
   trailing,
   actions,
@@ -44,7 +47,7 @@ export function ListRow({
   ];
   const content = (
     <>
-      {icon && <IconTile icon={icon} color={iconColor} />}
+      {icon ? <IconTile icon={icon} color={iconColor} /> : leading}
       <View style={styles.texts}>
         <AppText variant="rowTitle">{title}</AppText>
         {Boolean(subtitle) && (

@@ -8,6 +8,7 @@ export const common = {
   close: 'Close',
   copy: 'Copy',
   delete: 'Delete',
+  done: 'Done',
   loading: 'Loading',
   retry: 'Retry',
   save: 'Save',

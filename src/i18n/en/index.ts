@@ -1,10 +1,14 @@
+import { about } from './about';
 import { common } from './common';
+import { cropNames } from './cropNames';
 import { documents } from './documents';
 import { drawing } from './drawing';
 import { exports } from './exports';
 import { failures } from './failures';
+import { help } from './help';
 import { map } from './map';
 import { matrix } from './matrix';
+import { menu } from './menu';
 import { municipalities } from './municipalities';
 import { overlays } from './overlays';
 import { parcel } from './parcel';
@@ -20,13 +24,17 @@ import { urbanPlan } from './urbanPlan';
 import { zoning } from './zoning';
 
 export const en = {
+  about,
   common,
+  cropNames,
   documents,
   drawing,
   exports,
   failures,
+  help,
   map,
   matrix,
+  menu,
   municipalities,
   overlays,
   parcel,

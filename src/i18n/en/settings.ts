@@ -1,1 +1,39 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  subtitle: 'Units, map, help',
+  units: 'Units',
+  lengthUnit: 'Length unit',
+  areaUnit: 'Area unit',
+  example: 'Example: {{value}}',
+  areaUnits: {
+    m2: 'Square metres (m²)',
+    ha: 'Hectares (ha)',
+    a: 'Ares (a)',
+    ft2: 'Square feet (ft²)',
+  },
+  map: 'Map',
+  parcelNumbers: 'Parcel numbers',
+  builtAreas: 'Built areas',
+  onMapAndPlan: 'On the map and the cadastral plan',
+  defaultBaseMap: 'Default base map',
+  defaultBaseMapHint: 'Used from the next launch',
+  application: 'Application',
+  language: 'Language',
+  languageHint: 'Also used in PDFs and exports',
+  languages: {
+    device: 'Device',
+    fr: 'Français',
+    en: 'English',
+  },
+  helpMessages: 'Help messages',
+  helpMessagesHint: 'One tip on the first use of each tool',
+  cache: {
+    clear: 'Clear cache',
+    usage: '{{used}} of {{limit}}',
+    confirmTitle: 'Clear the cache?',
+    confirmMessage:
+      'Maps, parcels and planning files will no longer open offline. Your documents, exports and shapes are kept.',
+    confirm: 'Clear',
+    cleared: 'Cache cleared',
+  },
+};

@@ -10,6 +10,7 @@ export const common: Translations['common'] = {
   close: 'Fermer',
   copy: 'Copier',
   delete: 'Supprimer',
+  done: 'Terminé',
   loading: 'Chargement',
   retry: 'Réessayer',
   save: 'Enregistrer',

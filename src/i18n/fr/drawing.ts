@@ -1,3 +1,69 @@
 import type { Translations } from '../en';
 
-export const drawing: Translations['drawing'] = {};
+export const drawing: Translations['drawing'] = {
+  start: 'Mesurer et dessiner',
+  kinds: {
+    polygon: 'Polygone',
+    line: 'Ligne',
+  },
+  quantity: {
+    polygon: 'Surface',
+    line: 'Longueur',
+  },
+  instruction: 'Touchez la carte pour placer au moins {{minCount}} points.',
+  perimeter: 'Périmètre {{length}}',
+  pointCount_one: '{{count, integer}} point',
+  pointCount_other: '{{count, integer}} points',
+  pointLimit: 'Un tracé compte {{maxCount}} points au plus',
+  undo: 'Retour',
+  undoPoint: 'Retirer le dernier point',
+  shapesList: 'Liste des tracés',
+  finish: 'Terminer',
+  saved: 'Tracé enregistré · {{value}}',
+  crossing: {
+    title: 'Le contour se croise',
+    hint: 'Retirez un point ou poursuivez le tour.',
+    rejected: 'Un polygone ne peut pas se croiser. Retirez les derniers points.',
+  },
+  discard: {
+    title: 'Abandonner ce tracé ?',
+    message_one: 'Le point placé sera perdu.',
+    message_other: 'Les {{count, integer}} points placés seront perdus.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer le tracé',
+  },
+  style: {
+    newTitle: 'Enregistrer le tracé',
+    editTitle: 'Modifier le tracé',
+    legend: 'Légende (facultative)',
+    legendPlaceholder: 'Emprise du projet',
+    color: 'Couleur',
+  },
+  colors: {
+    blue: 'Bleu',
+    red: 'Rouge',
+    orange: 'Orange',
+    green: 'Vert',
+    purple: 'Violet',
+    pink: 'Rose',
+  },
+  shapes: {
+    title: 'Tracés',
+    count_zero: 'Vos mesures',
+    count_one: '{{count, integer}} tracé sur cet appareil',
+    count_other: '{{count, integer}} tracés sur cet appareil',
+    emptyTitle: 'Aucun tracé',
+    emptyMessage:
+      'Mesurez une surface ou une distance sur la carte, puis reportez-la sur vos documents.',
+    draw: 'Dessiner sur la carte',
+    showOnMap: 'Affiche le tracé sur la carte',
+    hidden: 'Masqué, non imprimé',
+    hide: 'Masquer',
+    show: 'Afficher',
+    rename: 'Renommer',
+    includeInDocuments: 'Inclure aux documents',
+    deleteNamed: 'Supprimer {{name}}',
+    deleteTitle: 'Supprimer ce tracé ?',
+    deleteMessage: 'Il reste sur les PDF déjà générés.',
+  },
+};

@@ -1,11 +1,15 @@
 import type { Translations } from '../en';
+import { about } from './about';
 import { common } from './common';
+import { cropNames } from './cropNames';
 import { documents } from './documents';
 import { drawing } from './drawing';
 import { exports } from './exports';
 import { failures } from './failures';
+import { help } from './help';
 import { map } from './map';
 import { matrix } from './matrix';
+import { menu } from './menu';
 import { municipalities } from './municipalities';
 import { overlays } from './overlays';
 import { parcel } from './parcel';
@@ -21,13 +25,17 @@ import { urbanPlan } from './urbanPlan';
 import { zoning } from './zoning';
 
 export const fr: Translations = {
+  about,
   common,
+  cropNames,
   documents,
   drawing,
   exports,
   failures,
+  help,
   map,
   matrix,
+  menu,
   municipalities,
   overlays,
   parcel,

@@ -1,4 +1,4 @@
-import { MAX_POINT_COUNT, measureDrawing, type Drawing } from '../../domain/drawing';
+import { EMPTY_DRAWING, MAX_POINT_COUNT, measureDrawing, type Drawing } from '../../domain/drawing';
 import type { LatLon } from '../../domain/geo';
 import type { Shape, ShapeKind } from '../../domain/shape';
 import type { ServiceContext } from '../serviceContext';
@@ -47,7 +47,7 @@ export function createDrawingService({ stores, platform }: ServiceContext): Draw
   }
 
   return {
-    startDrawing: () => stores.drawing.setState({ kind: 'polygon', points: [] }, true),
+    startDrawing: () => stores.drawing.setState(EMPTY_DRAWING, true),
     stopDrawing,
     setKind: (kind) => updateDrawing(() => ({ kind })),
     undoPoint: () => updateDrawing(({ points }) => ({ points: points.slice(0, -1) })),

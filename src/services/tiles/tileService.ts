@@ -1,9 +1,11 @@
 import PQueue from 'p-queue';
 import { TILE_LAYERS } from '../../config/tileLayers';
+import { getBoundsCenter } from '../../domain/bounds';
 import { SourceError } from '../../domain/errors';
 import type { BaseMap, TileLayerId } from '../../domain/mapLayers';
-import { listTilesInBounds, type TileCoordinate } from '../../domain/webMercator';
-import { getMapZoom } from '../../storage/mapStore';
+import { fillTileTemplate } from '../../domain/tileTemplate';
+import { getTileAt, listTilesInBounds, type TileCoordinate } from '../../domain/webMercator';
+import { getMapZoom, type MapState } from '../../storage/mapStore';
 import type { ServiceContext } from '../serviceContext';
 import { chooseCadastreLayer, getTileDirectoryKey } from './visibleLayers';
 
@@ -23,7 +25,13 @@ export type TileService = {
    */
   checkBaseMap(): Promise<void>;
   selectBaseMap(baseMap: BaseMap): void;
+  /** Returns the URL of the tile at the centre of the view. */
+  getThumbnailUrl(baseMap: BaseMap): string;
 };
+
+function getTileZoom(layer: TileLayerId, mapState: MapState): number {
+  return Math.min(Math.floor(getMapZoom(mapState)), TILE_LAYERS[layer].maxNativeZoom);
+}
 
 export function createTileService(context: ServiceContext): TileService {
   const { sources, stores, fileCache, platform } = context;
@@ -69,9 +77,8 @@ export function createTileService(context: ServiceContext): TileService {
   /** Resolves to true when a request failed. Tiles of a view that the user has left are skipped. */
   async function cacheLayer(layer: TileLayerId): Promise<boolean> {
     const mapState = stores.map.getState();
-    const { minZoom, maxNativeZoom } = TILE_LAYERS[layer];
-    const zoom = Math.min(Math.floor(getMapZoom(mapState)), maxNativeZoom);
-    if (zoom < minZoom) return false;
+    const zoom = getTileZoom(layer, mapState);
+    if (zoom < TILE_LAYERS[layer].minZoom) return false;
 
     const downloads = listTilesInBounds(mapState.visibleBounds, zoom).map((tile) =>
       downloadQueue.add(async () => {
@@ -88,6 +95,15 @@ export function createTileService(context: ServiceContext): TileService {
   return {
     checkBaseMap,
     selectBaseMap,
+
+    getThumbnailUrl(baseMap) {
+      const mapState = stores.map.getState();
+      const tile = getTileAt(
+        getBoundsCenter(mapState.visibleBounds),
+        getTileZoom(baseMap, mapState),
+      );
+      return fillTileTemplate(sources.tiles.getTileUrlTemplate(baseMap), tile);
+    },
 
     async cacheVisibleTiles() {
       const [hasBaseMapFailed] = await Promise.all([

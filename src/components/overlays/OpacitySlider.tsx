@@ -1,0 +1,67 @@
+import Slider from '@react-native-community/slider';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useLocalization } from '../../hooks/useLocalization';
+import { colors, sizes, spacing } from '../../theme';
+import { AppText } from '../ui/AppText';
+
+const STEP_PERCENT = 5;
+
+type Props = {
+  /** Read by screen readers. */
+  label: string;
+  /** From 0 to 1. */
+  opacity: number;
+  /** Called on release only: each change of opacity makes iOS add the map's layers again. */
+  onChange: (opacity: number) => void;
+};
+
+export function OpacitySlider({ label, opacity, onChange }: Props): ReactNode {
+  const { formatPercent } = useLocalization();
+  const [draggedOpacity, setDraggedOpacity] = useState<number | null>(null);
+  // Without it, the pan gesture of the enclosing sheet cancels the drag.
+  const nativeGesture = useMemo(
+    () =>
+      Gesture.Native()
+        .shouldActivateOnStart(true)
+        .disallowInterruption(true)
+        .shouldCancelWhenOutside(false),
+    [],
+  );
+
+  function handleSlidingComplete(percent: number): void {
+    onChange(percent / 100);
+    setDraggedOpacity(null);
+  }
+
+  return (
+    <View style={styles.row}>
+      <GestureDetector gesture={nativeGesture}>
+        <Slider
+          accessibilityLabel={label}
+          minimumValue={0}
+          maximumValue={100}
+          step={STEP_PERCENT}
+          tapToSeek
+          value={Math.round(opacity * 100)}
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={colors.inputBorder}
+          thumbTintColor={colors.accent}
+          onValueChange={(percent) => setDraggedOpacity(percent / 100)}
+          onSlidingComplete={handleSlidingComplete}
+          style={styles.slider}
+        />
+      </GestureDetector>
+      <AppText variant="secondaryStrong" color="textSecondary" align="right" style={styles.value}>
+        {formatPercent(draggedOpacity ?? opacity)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  slider: { flex: 1, height: sizes.touchTarget },
+  value: { minWidth: sizes.touchTarget, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,94 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { formatCoordinates, parseCoordinates } from '../../domain/coordinates';
+import { formatFullReference, parseParcelReference } from '../../domain/parcelReference';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useReferenceSearch } from '../../hooks/useReferenceSearch';
+import { useReturnToMap } from '../../hooks/useReturnToMap';
+import { useServices } from '../../hooks/useServices';
+import { getAddressSuggestionsQuery } from '../../services/search/searchQueries';
+import { colors } from '../../theme';
+import { SearchField } from '../common/SearchField';
+import { RowGroup } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { AddressSuggestions } from './AddressSuggestions';
+import { ReferenceOutcome } from './ReferenceOutcome';
+import { SEARCH_ICONS } from './searchIcons';
+
+const MIN_TEXT_LENGTH = 3;
+
+/** References and coordinates are recognised on the device, and never sent to the geocoder. */
+function isAddressText(text: string): boolean {
+  return text.length >= MIN_TEXT_LENGTH && !parseParcelReference(text) && !parseCoordinates(text);
+}
+
+export function AddressSearch(): ReactNode {
+  const { t } = useLocalization();
+  const services = useServices();
+  const isOnline = useIsOnline();
+  const returnToMap = useReturnToMap();
+  const referenceSearch = useReferenceSearch();
+  const [text, setText] = useState('');
+  const searchText = useDebouncedValue(text.trim());
+  const query = useQuery({
+    ...getAddressSuggestionsQuery(services, searchText),
+    enabled: isOnline && isAddressText(searchText),
+    placeholderData: keepPreviousData,
+  });
+  const reference = parseParcelReference(text);
+  const point = parseCoordinates(text);
+
+  function handleChangeText(newText: string): void {
+    referenceSearch.reset();
+    setText(newText);
+  }
+
+  function openFirstSuggestion(): void {
+    const areSuggestionsCurrent = searchText === text.trim() && !query.isPlaceholderData;
+    const suggestion = areSuggestionsCurrent ? query.data?.[0] : undefined;
+    if (reference) referenceSearch.run(reference);
+    else if (point) returnToMap(services.search.openCoordinates(point));
+    else if (suggestion) returnToMap(services.search.openAddress(suggestion));
+  }
+
+  return (
+    <>
+      <SearchField
+        autoFocus
+        label={t('search.address.label')}
+        submitBehavior="submit"
+        value={text}
+        onChangeText={handleChangeText}
+        onSubmitEditing={openFirstSuggestion}
+      />
+      {reference && (
+        <RowGroup>
+          <ListRow
+            {...SEARCH_ICONS.reference}
+            title={formatFullReference(reference)}
+            subtitle={t('search.address.openReference')}
+            trailing={
+              referenceSearch.isRunning ? <ActivityIndicator color={colors.accent} /> : undefined
+            }
+            onPress={openFirstSuggestion}
+          />
+        </RowGroup>
+      )}
+      <ReferenceOutcome search={referenceSearch} />
+      {point && (
+        <RowGroup>
+          <ListRow
+            {...SEARCH_ICONS.coords}
+            title={formatCoordinates(point)}
+            subtitle={t('search.address.openCoordinates')}
+            onPress={openFirstSuggestion}
+          />
+        </RowGroup>
+      )}
+      {isOnline && isAddressText(text.trim()) && <AddressSuggestions query={query} />}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+import { MAX_DEGREES, parseCoordinates, parseDegrees, type Axis } from '../../domain/coordinates';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useReturnToMap } from '../../hooks/useReturnToMap';
+import { useServices } from '../../hooks/useServices';
+import { spacing } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { TextField, type TextFieldProps } from '../ui/TextField';
+
+/** The decimal pad of iOS has no minus sign. */
+const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+export function CoordinatesForm(): ReactNode {
+  const { t } = useLocalization();
+  const { search } = useServices();
+  const returnToMap = useReturnToMap();
+  const longitudeRef = useRef<TextInput>(null);
+  const [texts, setTexts] = useState<Record<Axis, string>>({ lat: '', lon: '' });
+  const [focusedAxis, setFocusedAxis] = useState<Axis | null>(null);
+
+  function getError(axis: Axis): string | undefined {
+    const degrees = parseDegrees(texts[axis], axis);
+    if (degrees !== null) {
+      return Math.abs(degrees) > MAX_DEGREES[axis] ? t(`search.coords.${axis}.range`) : undefined;
+    }
+    // Text such as "-" or "48," is only unfinished while its field has the focus.
+    const isUnfinished = texts[axis].trim() === '' || axis === focusedAxis;
+    return isUnfinished ? undefined : t('search.coords.notANumber');
+  }
+
+  /** A pair pasted into either field fills both. */
+  function handleChangeText(axis: Axis, text: string): void {
+    const isPasted = Math.abs(text.length - texts[axis].length) > 1;
+    const pair = isPasted && parseCoordinates(text);
+    if (pair) setTexts({ lat: pair.lat.toFixed(6), lon: pair.lon.toFixed(6) });
+    else setTexts({ ...texts, [axis]: text });
+  }
+
+  function getFieldProps(axis: Axis): TextFieldProps {
+    return {
+      label: t(`search.coords.${axis}.label`),
+      placeholder: t(`search.coords.${axis}.placeholder`),
+      keyboardType: KEYBOARD_TYPE,
+      value: texts[axis],
+      error: getError(axis),
+      onChangeText: (text) => handleChangeText(axis, text),
+      onFocus: () => setFocusedAxis(axis),
+      onBlur: () => setFocusedAxis(null),
+      style: styles.field,
+    };
+  }
+
+  const lat = parseDegrees(texts.lat, 'lat');
+  const lon = parseDegrees(texts.lon, 'lon');
+  const isValid = lat !== null && lon !== null && !getError('lat') && !getError('lon');
+
+  function handleSubmit(): void {
+    if (isValid) returnToMap(search.openCoordinates({ lat, lon }));
+  }
+
+  return (
+    <Card>
+      <View style={styles.fields}>
+        <TextField
+          {...getFieldProps('lat')}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => longitudeRef.current?.focus()}
+        />
+        <TextField
+          {...getFieldProps('lon')}
+          ref={longitudeRef}
+          returnKeyType="search"
+          onSubmitEditing={handleSubmit}
+        />
+      </View>
+      <AppText variant="secondary" color="textMuted">
+        {t('search.coords.hint')}
+      </AppText>
+      <Button icon="search" label={t('search.submit')} disabled={!isValid} onPress={handleSubmit} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', gap: spacing.sm },
+  field: { flex: 1 },
+});

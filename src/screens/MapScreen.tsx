@@ -1,0 +1,88 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useStore } from 'zustand';
+import { DrawingControls } from '../components/drawing/DrawingControls';
+import { HomeMap } from '../components/map/HomeMap';
+import { LayersSheet } from '../components/map/LayersSheet';
+import { MapControls } from '../components/map/MapControls';
+import { MapStatusBar } from '../components/map/MapStatusBar';
+import { MenuDrawer } from '../components/menu/MenuDrawer';
+import { PointPopover } from '../components/overlays/PointPopover';
+import { ZoneSheet } from '../components/overlays/ZoneSheet';
+import { ParcelSheet } from '../components/parcel/ParcelSheet';
+import type { LatLon, PlanarPoint } from '../domain/geo';
+import { useMapBackgroundTasks } from '../hooks/useMapBackgroundTasks';
+import { useMapTap } from '../hooks/useMapTap';
+import { useSelectedParcel } from '../hooks/useSelectedParcel';
+import { useServices } from '../hooks/useServices';
+import { colors } from '../theme';
+
+/** What is open above the map. */
+type Panel =
+  | { kind: 'none' | 'menu' | 'layers' }
+  | { kind: 'zone'; point: LatLon }
+  | { kind: 'popover'; point: LatLon; screenPoint: PlanarPoint };
+
+const NO_PANEL: Panel = { kind: 'none' };
+
+export function MapScreen(): ReactNode {
+  const { stores } = useServices();
+  const isFocused = useIsFocused();
+  const parcel = useSelectedParcel();
+  const isDrawing = useStore(stores.drawing, (drawing) => drawing !== null);
+  const [panel, setPanel] = useState<Panel>(NO_PANEL);
+  const handleTap = useMapTap((point) => setPanel({ kind: 'zone', point }));
+  useMapBackgroundTasks();
+
+  const isMenuOpen = panel.kind === 'menu';
+  const isOtherSheetOpen = panel.kind === 'layers' || panel.kind === 'zone';
+  const isParcelSheetOpen = parcel !== null && !isDrawing && !isOtherSheetOpen;
+
+  function closePanel(): void {
+    setPanel(NO_PANEL);
+  }
+
+  function handlePress(point: LatLon): void {
+    closePanel();
+    handleTap(point);
+  }
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const { width, height } = layout;
+    if (width > 0 && height > 0) stores.map.setState({ viewportSize: { width, height } });
+  }
+
+  return (
+    <View aria-hidden={!isFocused} style={styles.screen} onLayout={handleLayout}>
+      <View aria-hidden={isMenuOpen} style={styles.screen}>
+        <HomeMap
+          zonePoint={panel.kind === 'zone' ? panel.point : null}
+          onPress={handlePress}
+          onLongPress={(point, screenPoint) => setPanel({ kind: 'popover', point, screenPoint })}
+        />
+        {isFocused && <MapStatusBar isMenuOpen={isMenuOpen} />}
+        {isDrawing ? (
+          <DrawingControls />
+        ) : (
+          <MapControls
+            isAboveSheet={isParcelSheetOpen}
+            onOpenMenu={() => setPanel({ kind: 'menu' })}
+            onOpenLayers={() => setPanel({ kind: 'layers' })}
+          />
+        )}
+        {isParcelSheetOpen && <ParcelSheet parcel={parcel} />}
+        {panel.kind === 'layers' && <LayersSheet onClose={closePanel} />}
+        {panel.kind === 'zone' && <ZoneSheet point={panel.point} onClose={closePanel} />}
+        {panel.kind === 'popover' && (
+          <PointPopover point={panel.point} screenPoint={panel.screenPoint} onClose={closePanel} />
+        )}
+      </View>
+      {isMenuOpen && <MenuDrawer onClose={closePanel} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.navy },
+});
