@@ -1,6 +1,13 @@
 import type { PlanningDocumentSource } from '../../src/api/planningDocumentSource';
-import type { FakeContext } from './fakeContext';
+import { createPlanningDocuments } from '../fixtures/planningFiles';
+import { simulateRequest, type FakeContext } from './fakeContext';
 
-export function createFakePlanningDocumentSource(_context: FakeContext): PlanningDocumentSource {
-  return {};
+export function createFakePlanningDocumentSource(context: FakeContext): PlanningDocumentSource {
+  return {
+    listDocuments: ({ inseeCode }) =>
+      simulateRequest(context, 'urbanPlan', {
+        getRecords: () => createPlanningDocuments(inseeCode, context.serverUrl),
+        empty: [],
+      }),
+  };
 }

@@ -7,7 +7,11 @@ export type DroneLimit =
 /** A permanent restriction of the open category. Zones overlap and have no name. */
 export type DroneZone = { limit: DroneLimit; description: string | null };
 
-export type DroneRestriction = { limit: DroneLimit; descriptions: string[] };
+type DroneRestriction = { limit: DroneLimit; descriptions: string[] };
+
+/** `noZone` is not a permission to fly: the dataset omits temporary and unpublished zones. */
+export type DroneLookup =
+  ({ status: 'restricted' } & DroneRestriction) | { status: 'noZone' | 'notCovered' };
 
 /** An unrecognized text can hide a prohibition, so it ranks before every ceiling. */
 function getLimitRank(limit: DroneLimit): number {

@@ -9,14 +9,15 @@ export const droneColors = {
 
 /** The colours of IGN's legend of the agricultural register, for the most common crop groups. */
 export const cropColors = {
-  wheat: '#ffff90',
-  maize: '#00ff00',
-  barley: '#e0e000',
-  rapeseed: '#ffecb0',
+  wheat: '#fdff8f',
+  maize: '#00fc03',
+  barley: '#f0ff62',
+  rapeseed: '#ffecb2',
   sunflower: '#ffff00',
-  fodder: '#a0c85b',
-  grassland: '#c0ffc0',
-  orchards: '#ff0000',
-  vineyards: '#e000e0',
-  vegetables: '#ffa0d0',
+  fodder: '#a0c75d',
+  grassland: '#bfff60',
+  orchards: '#fe0000',
+  vineyards: '#de01e4',
+  vegetables: '#fea1ce',
+  industrial: '#008081',
 } as const;

@@ -1,3 +1,67 @@
 import type { Translations } from '../en';
+import { cropGroupNames, cropNames } from './cropNames';
 
-export const overlays: Translations['overlays'] = {};
+export const overlays: Translations['overlays'] = {
+  title: 'Superpositions',
+  names: { plu: 'Plan local d’urbanisme', drone: 'Restrictions drone', rpg: 'Registre agricole' },
+  hints: {
+    plu: 'Touchez une zone pour la consulter',
+    drone: 'Hauteurs et zones interdites',
+    rpg: 'Appui long pour voir la culture',
+  },
+  opacity: 'Opacité : {{name}}',
+  zoomIn_one: 'Zoomez pour voir ce calque',
+  zoomIn_other: 'Zoomez pour voir ces calques',
+  legend: {
+    U: 'U urbaine',
+    AU: 'AU à urbaniser',
+    A: 'A agricole',
+    N: 'N naturelle',
+    prohibited: 'Interdit',
+    wheat: 'Blé',
+    maize: 'Maïs',
+    barley: 'Orge',
+    rapeseed: 'Colza',
+    sunflower: 'Tournesol',
+    fodder: 'Fourrage',
+    grassland: 'Prairies',
+    orchards: 'Vergers',
+    vineyards: 'Vignes',
+    vegetables: 'Légumes',
+    industrial: 'Cultures industrielles',
+  },
+  zone: {
+    noneTitle: 'Aucune zone publiée à cet endroit',
+    noneMessage:
+      'La commune relève peut-être du règlement national, ou son plan n’est pas en ligne. Renseignez-vous en mairie.',
+    noRegulation: 'Aucun règlement n’est publié pour cette zone.',
+    nationalRules:
+      'Une carte communale n’a pas de règlement propre : le règlement national s’applique.',
+    openDocument: 'Ouvrir le document',
+    openParcel: 'Voir la parcelle',
+  },
+  coordinates: 'Coordonnées',
+  crop: {
+    register: 'Registre agricole {{year}}',
+    loading: 'Recherche de la culture',
+    none: 'Aucune culture déclarée',
+    unnamed: 'Culture déclarée',
+    failed: 'Culture non vérifiée',
+  },
+  drone: {
+    loading: 'Recherche des restrictions drone',
+    prohibited: 'Drone : vol interdit',
+    ceiling: 'Drone : {{height}} au plus',
+    unrecognized: 'Drone : {{text}}',
+    regulated: 'Drone : zone réglementée',
+    noZone: 'Drone : aucune zone connue',
+    generalCeiling: 'En France, le plafond général est de 120 m.',
+    notCovered: 'Drone : non couvert',
+    notCoveredMessage: 'La carte française des restrictions ne s’étend pas jusqu’ici.',
+    failed: 'Drone : non vérifié',
+    disclaimer: 'Hors restrictions temporaires',
+    openNotices: 'Vérifier les restrictions temporaires sur le site du SIA',
+  },
+  cropNames,
+  cropGroupNames,
+};
