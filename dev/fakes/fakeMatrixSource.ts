@@ -1,6 +1,14 @@
 import type { MatrixSource } from '../../src/api/matrixSource';
-import type { FakeContext } from './fakeContext';
+import { createLocalities, createSubdivisions } from '../fixtures/matrix';
+import { simulateRequest, type FakeContext } from './fakeContext';
 
-export function createFakeMatrixSource(_context: FakeContext): MatrixSource {
-  return {};
+export function createFakeMatrixSource(context: FakeContext): MatrixSource {
+  function simulateList<Item>(getRecords: () => Item[]): Promise<Item[]> {
+    return simulateRequest(context, 'cadastre', { getRecords, empty: [] });
+  }
+
+  return {
+    listLocalities: () => simulateList(() => createLocalities(context.fixture)),
+    listSubdivisions: (parcel) => simulateList(() => createSubdivisions(parcel)),
+  };
 }

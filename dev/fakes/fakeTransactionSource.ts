@@ -1,6 +1,24 @@
 import type { TransactionSource } from '../../src/api/transactionSource';
-import type { FakeContext } from './fakeContext';
+import { deduplicateByKey } from '../../src/domain/collections';
+import type { Bounds } from '../../src/domain/geo';
+import { formatSectionId, type CadastralSection } from '../../src/domain/transaction';
+import { createSectionRows } from '../fixtures/transactions';
+import { EMPTY_LIST, simulateRequest, toRecordList, type FakeContext } from './fakeContext';
 
-export function createFakeTransactionSource(_context: FakeContext): TransactionSource {
-  return {};
+export function createFakeTransactionSource(context: FakeContext): TransactionSource {
+  function findSections(bounds: Bounds): CadastralSection[] {
+    const parcels = context.fixture.findPlots(bounds).map((plot) => plot.parcel);
+    return deduplicateByKey(parcels, formatSectionId);
+  }
+
+  return {
+    listSections: (bounds) =>
+      simulateRequest(context, 'cadastre', { getRecords: () => findSections(bounds), empty: [] }),
+
+    listSectionRows: (section) =>
+      simulateRequest(context, 'transactions', {
+        getRecords: () => toRecordList(createSectionRows(context.fixture, section)),
+        empty: EMPTY_LIST,
+      }),
+  };
 }

@@ -1,28 +1,59 @@
-import { z } from 'zod';
+import { SourceError } from '../domain/errors';
+import type { MultiPolygon } from '../domain/geo';
+import type { UrbanPlan, UrbanRuleFeature } from '../domain/urbanRule';
 import type { ApiClients } from './apiClients';
-import { matchEqual } from './cql';
+import { matchAll, matchEqual, matchGeometry, matchOneOf } from './cql';
+import {
+  createEasementLayers,
+  createPlanLayer,
+  createPreemptionLayer,
+  createPrescriptionLayers,
+  MUNICIPALITY_LAYER,
+  PREEMPTION_TYPE_CODES,
+} from './urbanRuleLayers';
 import type { WfsLayer } from './wfsClient';
 
+/** Each list holds the features that intersect or touch `geometry`. */
 export type UrbanRuleSource = {
   /** False also for a municipality that the service does not list. */
   isUnderNationalRules(inseeCode: string, signal?: AbortSignal): Promise<boolean>;
+  listPlans(geometry: MultiPolygon): Promise<UrbanPlan[]>;
+  listPrescriptions(geometry: MultiPolygon): Promise<UrbanRuleFeature[]>;
+  listEasements(geometry: MultiPolygon): Promise<UrbanRuleFeature[]>;
+  listPreemptionAreas(geometry: MultiPolygon): Promise<UrbanRuleFeature[]>;
 };
 
-const municipalitySchema = z.object({ is_rnu: z.boolean() });
+export function createUrbanRuleSource({ wfs, baseUrls }: ApiClients): UrbanRuleSource {
+  const planLayer = createPlanLayer(baseUrls.urbanPlan);
+  const prescriptionLayers = createPrescriptionLayers(baseUrls.urbanPlan);
+  const easementLayers = createEasementLayers(baseUrls.urbanPlan);
+  const preemptionLayer = createPreemptionLayer(baseUrls.urbanPlan);
 
-const MUNICIPALITY_LAYER: WfsLayer<z.infer<typeof municipalitySchema>> = {
-  source: 'urbanPlan',
-  typeName: 'wfs_du:municipality',
-  propertyNames: ['is_rnu'],
-  parseFeature: (feature) => municipalitySchema.safeParse(feature.properties).data ?? null,
-};
+  /** Rejects when a feature is malformed: a list that lacks one rule would read as complete. */
+  async function listIntersecting<Item>(
+    layers: WfsLayer<Item>[],
+    geometry: MultiPolygon,
+    attributeFilters: string[] = [],
+  ): Promise<Item[]> {
+    const filter = matchAll([matchGeometry('the_geom', geometry), ...attributeFilters]);
+    const lists = await Promise.all(layers.map((layer) => wfs.listFeatures(layer, filter)));
+    if (lists.some((list) => list.skippedCount > 0)) {
+      throw new SourceError('invalidResponse', 'urbanPlan');
+    }
+    return lists.flatMap((list) => list.records);
+  }
 
-export function createUrbanRuleSource({ wfs }: ApiClients): UrbanRuleSource {
   return {
     async isUnderNationalRules(inseeCode, signal) {
       const filter = matchEqual('insee', inseeCode);
       const { records } = await wfs.listFeatures(MUNICIPALITY_LAYER, filter, { signal });
       return records.some((municipality) => municipality.is_rnu);
     },
+
+    listPlans: (geometry) => listIntersecting([planLayer], geometry),
+    listPrescriptions: (geometry) => listIntersecting(prescriptionLayers, geometry),
+    listEasements: (geometry) => listIntersecting(easementLayers, geometry),
+    listPreemptionAreas: (geometry) =>
+      listIntersecting([preemptionLayer], geometry, [matchOneOf('typeinf', PREEMPTION_TYPE_CODES)]),
   };
 }

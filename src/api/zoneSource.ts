@@ -6,6 +6,7 @@ import type { ApiClients } from './apiClients';
 import { matchBounds } from './cql';
 import { parseMultiPolygon } from './parseGeometry';
 import { optionalTextSchema } from './parseReply';
+import { planTextSchema } from './planText';
 import { resolveRegulationLink } from './regulationLink';
 import type { ListOptions, WfsFeature, WfsLayer } from './wfsClient';
 
@@ -18,8 +19,8 @@ export type ZoneSource = {
 const COMMON_PROPERTY_NAMES = ['libelle', 'libelong', 'nomfic', 'urlfic', 'gpu_doc_id', 'the_geom'];
 
 const propertiesSchema = z.object({
-  libelle: optionalTextSchema,
-  libelong: optionalTextSchema,
+  libelle: planTextSchema,
+  libelong: planTextSchema,
   nomfic: optionalTextSchema,
   urlfic: optionalTextSchema,
   gpu_doc_id: optionalTextSchema,

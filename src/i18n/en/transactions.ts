@@ -1,1 +1,36 @@
-export const transactions = {};
+export const transactions = {
+  title: 'Last transactions',
+  none: 'No sale of this parcel has been published in the last five years.',
+  notCovered: 'The DVF sales database does not include Alsace, Moselle or Mayotte.',
+  partlyCovered:
+    'Part of the radius lies in a department that DVF does not include; its sales are missing.',
+  skipped_one: '{{count, integer}} unreadable record was left out.',
+  skipped_other: '{{count, integer}} unreadable records were left out.',
+  showMore_one: 'Show {{count, integer}} more sale',
+  showMore_other: 'Show {{count, integer}} more sales',
+  showFewer: 'Show fewer',
+  noPrice: 'No price',
+  land: 'Land',
+  parcelCount_one: '{{count, integer}} parcel',
+  parcelCount_other: '{{count, integer}} parcels',
+  premises: {
+    house_one: 'House',
+    house_other: '{{count, integer}} houses',
+    flat_one: 'Flat',
+    flat_other: '{{count, integer}} flats',
+    commercial_one: 'Business unit',
+    commercial_other: '{{count, integer}} business units',
+    outbuilding_one: 'Outbuilding',
+    outbuilding_other: '{{count, integer}} outbuildings',
+  },
+  propertyTypes: { house: 'Houses', flat: 'Flats', commercial: 'Business units' },
+  kinds: {
+    sale: 'Sale',
+    offPlanSale: 'Off-plan sale',
+    auction: 'Auction',
+    buildingLandSale: 'Building land',
+    exchange: 'Exchange',
+    expropriation: 'Expropriation',
+    other: 'Other transfer',
+  },
+};

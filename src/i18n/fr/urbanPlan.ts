@@ -1,3 +1,70 @@
 import type { Translations } from '../en';
 
-export const urbanPlan: Translations['urbanPlan'] = {};
+export const urbanPlan: Translations['urbanPlan'] = {
+  title: 'Urbanisme',
+  tile: {
+    localPlan: 'Zone PLU',
+    carteCommunale: 'Secteur',
+    other: 'Zonage',
+    nationalRules: 'RNU',
+    nothingPublished: 'Non publié',
+    partial: 'En partie',
+  },
+  carteCommunale: {
+    title: 'Carte communale',
+    message:
+      'Une carte communale délimite seulement des secteurs. Elle n’a pas de règlement écrit : le règlement national d’urbanisme (RNU) s’applique.',
+  },
+  nationalRules: {
+    title: 'Règlement national d’urbanisme (RNU)',
+    message: 'Cette commune n’a pas de document d’urbanisme : le règlement national s’applique.',
+  },
+  nothingPublished: {
+    title: 'Aucun zonage publié ici',
+    message:
+      'Le Géoportail de l’urbanisme n’a pas de zonage pour cette parcelle. Un document peut néanmoins s’appliquer : renseignez-vous en mairie.',
+  },
+  unzoned: 'Aucun zonage n’est publié sur {{share}} de la parcelle.',
+  openDocument: 'Ouvrir le document',
+  unnamedRule: 'Sans libellé',
+  planTypes: {
+    PLU: 'Plan local d’urbanisme (PLU)',
+    PLUI: 'Plan local d’urbanisme intercommunal (PLUi)',
+    POS: 'Plan d’occupation des sols (POS)',
+    PSMV: 'Plan de sauvegarde et de mise en valeur (PSMV)',
+    CC: 'Carte communale',
+    unknown: 'Document d’urbanisme',
+  },
+  preemptionTypes: {
+    '03': 'Préemption en espace naturel sensible',
+    '04': 'Droit de préemption urbain',
+    '04-01': 'Droit de préemption urbain renforcé',
+    '05': 'Zone d’aménagement différé (ZAD)',
+    '33': 'Droit de préemption commercial',
+  },
+  easementTypes: {
+    A4: 'Passage le long des cours d’eau',
+    A5: 'Canalisations d’eau et d’assainissement',
+    AC1: 'Monuments historiques',
+    AC2: 'Sites inscrits et classés',
+    AC3: 'Réserves naturelles',
+    AC4: 'Sites patrimoniaux remarquables',
+    AS1: 'Protection des eaux potables',
+    EL3: 'Halage et marchepied',
+    EL7: 'Alignement des voies publiques',
+    EL9: 'Passage sur le littoral',
+    I1: 'Zones de danger des canalisations',
+    I3: 'Canalisations de gaz, d’hydrocarbures et de produits chimiques',
+    I4: 'Lignes électriques',
+    INT1: 'Voisinage des cimetières',
+    PM1: 'Plan de prévention des risques naturels ou miniers',
+    PM2: 'Installations classées',
+    PM3: 'Plan de prévention des risques technologiques',
+    PT1: 'Protection radioélectrique contre les perturbations',
+    PT2: 'Protection radioélectrique contre les obstacles',
+    PT3: 'Réseaux de télécommunication',
+    T1: 'Voies ferrées',
+    T5: 'Dégagement aéronautique',
+    T7: 'Navigation aérienne hors zones de dégagement',
+  },
+};
