@@ -10,6 +10,7 @@ import {
   createPlanningFileService,
   type PlanningFileService,
 } from './planning/planningFileService';
+import { createPrintQueue } from './printQueue';
 import {
   createProspectingService,
   type ProspectingService,
@@ -43,6 +44,7 @@ export function createServices({
     queryClient: createQueryClient(),
     i18n: createI18n(),
     fileCache: createFileCache(platform.cacheFiles),
+    printQueue: createPrintQueue(platform.pdfRenderer),
   };
   const camera = createCameraService(context);
   const selection = createSelectionService(context, camera);

@@ -6,6 +6,7 @@ import { createLocalization, type Localization } from '../i18n/localization';
 import type { Device } from '../platform/device';
 import type { Stores } from '../storage/createStores';
 import type { FileCache } from '../storage/fileCache';
+import type { PrintQueue } from './printQueue';
 
 /** The dependencies of every service and query. */
 export type ServiceContext = {
@@ -15,6 +16,7 @@ export type ServiceContext = {
   queryClient: QueryClient;
   i18n: i18n;
   fileCache: FileCache;
+  printQueue: PrintQueue;
 };
 
 /** Returns the texts and formats of the current settings. It does not follow later changes. */

@@ -1,0 +1,20 @@
+import { DOCUMENTS_USAGE, runDocumentsCommand } from './documents';
+
+const COMMANDS = [{ name: 'documents', usage: DOCUMENTS_USAGE, run: runDocumentsCommand }];
+
+function describeError(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? `${error.message}\nCause: ${describeError(error.cause)}` : error.message;
+}
+
+async function runCommand([commandName, ...args]: string[]): Promise<void> {
+  const command = COMMANDS.find(({ name }) => name === commandName);
+  if (command) return command.run(args);
+  const usageLines = COMMANDS.map(({ usage }) => `  npm run smoke -- ${usage}`);
+  throw new Error(['Usage:', ...usageLines].join('\n'));
+}
+
+runCommand(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(describeError(error));
+  process.exitCode = 1;
+});

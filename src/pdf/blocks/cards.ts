@@ -1,0 +1,58 @@
+import { colors } from '../../theme';
+import { markup } from '../markup';
+import { BLOCK_GAP_MM, type Fragment } from '../pagination';
+import { stackTexts, type StyledText } from '../text';
+import { measureText } from '../textMetrics';
+
+const CARD_GAP_MM = 2.2;
+const PADDING_MM = 3.2;
+
+export type KeyFigure = { label: string; value: string; detail?: string };
+
+function listCardTexts({ label, value, detail = '' }: KeyFigure): StyledText[] {
+  return [
+    { text: label.toUpperCase(), style: 'label' },
+    { text: value, style: 'figure' },
+    ...detail.split('\n').map((text): StyledText => ({ text, style: 'secondary' })),
+  ];
+}
+
+/** Shares spare width equally. When width is short, only the widest cards shrink. */
+function distributeWidth(naturalWidths: number[], totalMm: number): number[] {
+  const ascendingWidths = [...naturalWidths].sort((first, second) => first - second);
+  let remainingMm = totalMm;
+  for (const [index, widthMm] of ascendingWidths.entries()) {
+    const shareMm = remainingMm / (ascendingWidths.length - index);
+    if (widthMm > shareMm) return naturalWidths.map((natural) => Math.min(natural, shareMm));
+    remainingMm -= widthMm;
+  }
+  return naturalWidths.map((natural) => natural + remainingMm / naturalWidths.length);
+}
+
+/** Lays out one row, which suits up to four cards in portrait. */
+export function layOutCards(cards: KeyFigure[], widthMm: number): Fragment {
+  const cardTexts = cards.map(listCardTexts);
+  const naturalWidths = cardTexts.map(
+    (texts) =>
+      2 * PADDING_MM + Math.max(...texts.map(({ text, style }) => measureText(text, style))),
+  );
+  const widths = distributeWidth(naturalWidths, widthMm - (cards.length - 1) * CARD_GAP_MM);
+
+  let nextX = 0;
+  const layouts = cardTexts.map((texts, index) => {
+    const x = nextX;
+    const width = widths[index] ?? 0;
+    nextX += width + CARD_GAP_MM;
+    const position = { x: x + PADDING_MM, y: PADDING_MM };
+    return { x, width, ...stackTexts(texts, width - 2 * PADDING_MM, position) };
+  });
+
+  const heightMm = Math.max(0, ...layouts.map((layout) => layout.heightMm + 2 * PADDING_MM));
+  const content = layouts.map(
+    (layout) => markup`
+      <rect x="${layout.x}" width="${layout.width}" height="${heightMm}" rx="2.8"
+        fill="${colors.surfaceMuted}" stroke="${colors.border}" stroke-width="0.25" />
+      ${layout.content}`,
+  );
+  return { content, heightMm, gapBeforeMm: BLOCK_GAP_MM };
+}
