@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -20,6 +20,7 @@ type Props = {
 export function OpacitySlider({ label, opacity, onChange }: Props): ReactNode {
   const { formatPercent } = useLocalization();
   const [draggedOpacity, setDraggedOpacity] = useState<number | null>(null);
+  const isDraggingRef = useRef(false);
   // Without it, the pan gesture of the enclosing sheet cancels the drag.
   const nativeGesture = useMemo(
     () =>
@@ -30,7 +31,18 @@ export function OpacitySlider({ label, opacity, onChange }: Props): ReactNode {
     [],
   );
 
+  function handleSlidingStart(): void {
+    isDraggingRef.current = true;
+  }
+
+  /** VoiceOver changes the value without a drag, so no release follows. */
+  function handleValueChange(percent: number): void {
+    if (isDraggingRef.current) setDraggedOpacity(percent / 100);
+    else onChange(percent / 100);
+  }
+
   function handleSlidingComplete(percent: number): void {
+    isDraggingRef.current = false;
     onChange(percent / 100);
     setDraggedOpacity(null);
   }
@@ -48,7 +60,8 @@ export function OpacitySlider({ label, opacity, onChange }: Props): ReactNode {
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.inputBorder}
           thumbTintColor={colors.accent}
-          onValueChange={(percent) => setDraggedOpacity(percent / 100)}
+          onSlidingStart={handleSlidingStart}
+          onValueChange={handleValueChange}
           onSlidingComplete={handleSlidingComplete}
           style={styles.slider}
         />

@@ -1,5 +1,17 @@
 import type { ReactNode } from 'react';
+import { OVERLAYS } from '../../domain/mapLayers';
+import { joinDetails } from '../../domain/text';
+import { useHiddenOverlays } from '../../hooks/useHiddenOverlays';
+import { useLocalization } from '../../hooks/useLocalization';
+import { Banner } from '../ui/Banner';
 
+/** Says why an enabled overlay is not on the map. */
 export function OverlayNotice(): ReactNode {
-  return null;
+  const { t } = useLocalization();
+  const { hiddenOverlays, message } = useHiddenOverlays(OVERLAYS);
+  if (hiddenOverlays.length === 0) return null;
+  const names = hiddenOverlays.map((overlay) => t(`overlays.names.${overlay}`));
+  return (
+    <Banner icon="layers-outline" iconColor="mint" title={message} message={joinDetails(names)} />
+  );
 }

@@ -30,6 +30,7 @@ export const overlays = {
     industrial: 'Industrial crops',
   },
   zone: {
+    source: 'Géoportail de l’urbanisme',
     noneTitle: 'No zone published at this point',
     noneMessage:
       'The municipality may follow the national rules, or its plan may not be online. Ask the town hall.',

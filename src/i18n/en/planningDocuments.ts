@@ -3,6 +3,7 @@ export const planningDocuments = {
   subtitle: 'Regulation, zoning plan, annexes',
   chooseMunicipality: 'Choose a municipality',
   changeMunicipality: 'Choose another municipality',
+  recent: 'Recently viewed',
   start: {
     title: 'Which municipality?',
     message: 'Read the regulation, the zoning plan and the annexes of its planning document.',

@@ -31,6 +31,7 @@ export const overlays: Translations['overlays'] = {
     industrial: 'Cultures industrielles',
   },
   zone: {
+    source: 'Géoportail de l’urbanisme',
     noneTitle: 'Aucune zone publiée à cet endroit',
     noneMessage:
       'La commune relève peut-être du règlement national, ou son plan n’est pas en ligne. Renseignez-vous en mairie.',

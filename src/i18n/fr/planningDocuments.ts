@@ -5,6 +5,7 @@ export const planningDocuments: Translations['planningDocuments'] = {
   subtitle: 'Règlement, zonage, annexes',
   chooseMunicipality: 'Choisir une commune',
   changeMunicipality: 'Choisir une autre commune',
+  recent: 'Consultées récemment',
   start: {
     title: 'Quelle commune ?',
     message:
