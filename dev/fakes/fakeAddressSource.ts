@@ -1,6 +1,7 @@
 import type { AddressSource } from '../../src/api/addressSource';
 import type { Address, AddressLink } from '../../src/domain/address';
 import { expandBounds, isPointInBounds } from '../../src/domain/bounds';
+import type { RecordList } from '../../src/domain/collections';
 import type { Bounds } from '../../src/domain/geo';
 import { EMPTY_LIST, simulateRequest, toRecordList, type FakeContext } from './fakeContext';
 
@@ -36,5 +37,19 @@ export function createFakeAddressSource(context: FakeContext): AddressSource {
         { getRecords: () => toRecordList(findLinks(bounds), options), empty: EMPTY_LIST },
         options?.signal,
       ),
+
+    listAddressesById(addressIds, bounds, signal) {
+      const ids = new Set(addressIds);
+      const getRecords = (): RecordList<Address> =>
+        toRecordList(findAddresses(bounds).filter(({ id }) => ids.has(id)));
+      return simulateRequest(context, 'addresses', { getRecords, empty: EMPTY_LIST }, signal);
+    },
+
+    listLinksByParcelId(parcelIds, bounds, signal) {
+      const ids = new Set(parcelIds);
+      const getRecords = (): RecordList<AddressLink> =>
+        toRecordList(findLinks(bounds).filter(({ parcelId }) => ids.has(parcelId)));
+      return simulateRequest(context, 'addresses', { getRecords, empty: EMPTY_LIST }, signal);
+    },
   };
 }

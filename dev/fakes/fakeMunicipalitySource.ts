@@ -45,5 +45,13 @@ export function createFakeMunicipalitySource(context: FakeContext): Municipality
         { getRecords: () => findByPoint(point), empty: null },
         signal,
       ),
+
+    listFormerCodes: (_inseeCode, signal) =>
+      simulateRequest<string[]>(
+        context,
+        'municipalities',
+        { getRecords: () => [], empty: [] },
+        signal,
+      ),
   };
 }

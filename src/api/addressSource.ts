@@ -1,15 +1,30 @@
 import { z } from 'zod';
 import type { Address, AddressLink } from '../domain/address';
-import { deduplicateByKey, type RecordList } from '../domain/collections';
+import { deduplicateRecords, mergeRecordLists, splitIntoBatches } from '../domain/batches';
+import type { RecordList } from '../domain/collections';
 import type { Bounds } from '../domain/geo';
 import type { ApiClients } from './apiClients';
-import { matchBounds } from './cql';
+import { matchAll, matchBounds, matchOneOf } from './cql';
 import type { ListOptions, WfsLayer } from './wfsClient';
 
 export type AddressSource = {
   listAddresses(bounds: Bounds, options?: ListOptions): Promise<RecordList<Address>>;
   listAddressLinks(bounds: Bounds, options?: ListOptions): Promise<RecordList<AddressLink>>;
+  /** `bounds` contains the addresses, and lets the service use its spatial index. */
+  listAddressesById(
+    addressIds: string[],
+    bounds: Bounds,
+    signal?: AbortSignal,
+  ): Promise<RecordList<Address>>;
+  /** `bounds` contains the parcels, and lets the service use its spatial index. */
+  listLinksByParcelId(
+    parcelIds: string[],
+    bounds: Bounds,
+    signal?: AbortSignal,
+  ): Promise<RecordList<AddressLink>>;
 };
+
+const IDS_PER_REQUEST = 1000;
 
 /** The `numero` of an unnumbered locality. */
 const NO_HOUSE_NUMBER = '99999';
@@ -64,13 +79,31 @@ const ADDRESS_LINK_LAYER: WfsLayer<AddressLink> = {
 };
 
 export function createAddressSource({ wfs }: ApiClients): AddressSource {
+  async function listByIds<Item>(
+    layer: WfsLayer<Item>,
+    { column, ids, bounds }: { column: string; ids: string[]; bounds: Bounds },
+    signal?: AbortSignal,
+  ): Promise<RecordList<Item>> {
+    const lists = splitIntoBatches([...new Set(ids)], IDS_PER_REQUEST).map((batch) => {
+      const filter = matchAll([matchBounds('geom', bounds), matchOneOf(column, batch)]);
+      return wfs.listFeatures(layer, filter, { maxCount: Infinity, signal });
+    });
+    return mergeRecordLists(await Promise.all(lists));
+  }
+
   return {
     async listAddresses(bounds, options) {
       const list = await wfs.listFeatures(ADDRESS_LAYER, matchBounds('geom', bounds), options);
-      return { ...list, records: deduplicateByKey(list.records, (address) => address.id) };
+      return deduplicateRecords(list);
     },
 
     listAddressLinks: (bounds, options) =>
       wfs.listFeatures(ADDRESS_LINK_LAYER, matchBounds('geom', bounds), options),
+
+    listAddressesById: async (ids, bounds, signal) =>
+      deduplicateRecords(await listByIds(ADDRESS_LAYER, { column: 'id', ids, bounds }, signal)),
+
+    listLinksByParcelId: (ids, bounds, signal) =>
+      listByIds(ADDRESS_LINK_LAYER, { column: 'idu', ids, bounds }, signal),
   };
 }

@@ -1,7 +1,152 @@
+import Papa from 'papaparse';
+import type { Address } from '../domain/address';
+import { splitIntoBatches } from '../domain/batches';
+import { SourceError } from '../domain/errors';
+import type { LatLon } from '../domain/geo';
+import type { GeocodedAddress } from '../domain/prospecting/rowAddress';
 import type { ApiClients } from './apiClients';
+import { cleanGeocoderQuery } from './geocoderSource';
+import type { HttpRequest } from './httpClient';
 
-export type BatchGeocoderSource = object;
+export type AddressQuery = { text: string; inseeCode: string };
 
-export function createBatchGeocoderSource(_clients: ApiClients): BatchGeocoderSource {
-  return {};
+/** `onProgress` receives the share of the rows done, from 0 to 1. */
+export type BatchOptions = { signal?: AbortSignal; onProgress?: (progress: number) => void };
+
+/** Each method returns one item per input, in the same order; null where nothing matches. */
+export type BatchGeocoderSource = {
+  geocodeAddresses(
+    queries: AddressQuery[],
+    options?: BatchOptions,
+  ): Promise<(GeocodedAddress | null)[]>;
+  /** Finds the nearest numbered address within 200 m, which can be in another commune. */
+  findNearestAddresses(points: LatLon[], options?: BatchOptions): Promise<(Address | null)[]>;
+};
+
+/** Keeps a request within its deadline. */
+const ROWS_PER_REQUEST = 500;
+const MIN_SCORE = 0.5;
+/** No CSV line starts with `--`, so the content cannot imitate a boundary. */
+const BOUNDARY = 'arpent-form-boundary';
+
+const RESULT_COLUMNS = [
+  'result_status',
+  'result_type',
+  'result_id',
+  'result_housenumber',
+  'result_name',
+  'result_street',
+  'result_postcode',
+  'result_city',
+  'result_citycode',
+];
+
+type CsvRow = Record<string, string | undefined>;
+
+type Operation<Input, Result> = {
+  path: string;
+  /** Form fields whose value is the name of an input column. */
+  columnSelectors: Record<string, string>;
+  resultColumns: string[];
+  buildRow(input: Input): CsvRow;
+  parseRow(row: CsvRow): Result | null;
+};
+
+function parseAddress(row: CsvRow, latText = '', lonText = ''): Address | null {
+  const point = { lat: Number.parseFloat(latText), lon: Number.parseFloat(lonText) };
+  const street = row.result_street || row.result_name;
+  const isMatch = row.result_status === 'ok' && row.result_type !== 'municipality';
+  if (!isMatch || !street || Number.isNaN(point.lat) || Number.isNaN(point.lon)) return null;
+  return {
+    id: row.result_id ?? '',
+    houseNumber: row.result_housenumber ?? '',
+    street,
+    postcode: row.result_postcode ?? '',
+    municipality: row.result_city ?? '',
+    inseeCode: row.result_citycode ?? '',
+    point,
+    parcelIds: [],
+  };
+}
+
+const SEARCH_OPERATION: Operation<AddressQuery, GeocodedAddress> = {
+  path: '/search/csv',
+  columnSelectors: { columns: 'address', citycode: 'citycode' },
+  resultColumns: [...RESULT_COLUMNS, 'result_score', 'latitude', 'longitude'],
+  buildRow: ({ text, inseeCode }) => ({ citycode: inseeCode, address: cleanGeocoderQuery(text) }),
+  parseRow(row) {
+    const address = parseAddress(row, row.latitude, row.longitude);
+    const score = Number(row.result_score);
+    return address && score >= MIN_SCORE ? { ...address, score } : null;
+  },
+};
+
+const REVERSE_OPERATION: Operation<LatLon, Address> = {
+  path: '/reverse/csv',
+  columnSelectors: { type: 'type' },
+  resultColumns: [...RESULT_COLUMNS, 'result_latitude', 'result_longitude'],
+  buildRow: ({ lat, lon }) => ({ type: 'housenumber', lon: lon.toFixed(6), lat: lat.toFixed(6) }),
+  parseRow: (row) => parseAddress(row, row.result_latitude, row.result_longitude),
+};
+
+/** React Native's `FormData` takes a file only by URI, so the body is written as text. */
+function buildMultipartBody(
+  fields: [name: string, value: string][],
+  csv: string,
+): HttpRequest['body'] {
+  const parts = [
+    ...fields.map(([name, value]) => `name="${name}"\r\n\r\n${value}`),
+    `name="data"; filename="data.csv"\r\nContent-Type: text/csv\r\n\r\n${csv}`,
+  ];
+  const content = parts
+    .map((part) => `--${BOUNDARY}\r\nContent-Disposition: form-data; ${part}\r\n`)
+    .join('');
+  return {
+    contentType: `multipart/form-data; boundary=${BOUNDARY}`,
+    content: `${content}--${BOUNDARY}--\r\n`,
+  };
+}
+
+function parseCsvReply(body: string, expectedRowCount: number): CsvRow[] {
+  const { data, meta } = Papa.parse<CsvRow>(body, {
+    header: true,
+    delimiter: ',',
+    skipEmptyLines: true,
+  });
+  if (meta.fields?.includes('result_status') && data.length === expectedRowCount) return data;
+  const cause = new Error(
+    `The reply must have ${expectedRowCount} rows with a result_status, received ${data.length} rows`,
+  );
+  throw new SourceError('invalidResponse', 'geocoder', cause);
+}
+
+export function createBatchGeocoderSource({ http }: ApiClients): BatchGeocoderSource {
+  async function runOperation<Input, Result>(
+    { path, columnSelectors, resultColumns, buildRow, parseRow }: Operation<Input, Result>,
+    inputs: Input[],
+    { signal, onProgress }: BatchOptions = {},
+  ): Promise<(Result | null)[]> {
+    const fields = Object.entries(columnSelectors);
+    for (const column of resultColumns) fields.push(['result_columns', column]);
+
+    const results: (Result | null)[] = [];
+    for (const batch of splitIntoBatches(inputs, ROWS_PER_REQUEST)) {
+      const body = buildMultipartBody(fields, Papa.unparse(batch.map(buildRow)));
+      const reply = await http.fetchText({
+        source: 'geocoder',
+        endpoint: 'geocoder',
+        path,
+        body,
+        signal,
+      });
+      results.push(...parseCsvReply(reply.body, batch.length).map(parseRow));
+      onProgress?.(results.length / inputs.length);
+    }
+    return results;
+  }
+
+  return {
+    geocodeAddresses: (queries, options) => runOperation(SEARCH_OPERATION, queries, options),
+    findNearestAddresses: (points, options) => runOperation(REVERSE_OPERATION, points, options),
+  };
 }

@@ -16,6 +16,8 @@ export type MunicipalitySource = {
   searchMunicipalities(text: string, signal?: AbortSignal): Promise<Municipality[]>;
   /** Returns the commune (never an arrondissement) that contains `point`; null outside France. */
   findMunicipalityAt(point: LatLon, signal?: AbortSignal): Promise<Municipality | null>;
+  /** Returns the INSEE codes that the commune, or the communes merged into it, had before. */
+  listFormerCodes(inseeCode: string, signal?: AbortSignal): Promise<string[]>;
 };
 
 const NAME_RESULT_COUNT = 15;
@@ -29,6 +31,8 @@ const communeSchema = z.object({
   centre: z.object({ coordinates: z.tuple([z.number(), z.number()]) }).nullish(),
   bbox: z.unknown().optional(),
 });
+
+const formerCodesSchema = z.array(z.object({ anciensCodes: z.array(z.string()).default([]) }));
 
 function parseMunicipality(item: unknown): Municipality | null {
   const commune = communeSchema.safeParse(item).data;
@@ -80,6 +84,15 @@ export function createMunicipalitySource({ http }: ApiClients): MunicipalitySour
       const params = { lat: lat.toFixed(6), lon: lon.toFixed(6), type: 'commune-actuelle' };
       const [municipality] = await listMunicipalities(params, signal);
       return municipality ?? null;
+    },
+
+    async listFormerCodes(inseeCode, signal) {
+      const params = { code: inseeCode, fields: 'anciensCodes', limit: '1' };
+      const [commune] = await http.fetchJson(
+        { source: 'municipalities', endpoint: 'municipalities', path: '/communes', params, signal },
+        formerCodesSchema,
+      );
+      return commune?.anciensCodes.filter(isInseeCode) ?? [];
     },
   };
 }

@@ -2,13 +2,15 @@ import Flatbush from 'flatbush';
 import { compareAddresses, type Address, type AddressLink, type ParcelAddresses } from './address';
 import { getGeometryBounds } from './bounds';
 import { appendToGroup } from './collections';
+import type { LatLon } from './geo';
 import { computeBoundaryDistance, findInteriorPoint, isPointInGeometry } from './geometry';
 import type { Parcel } from './parcel';
 import { getMetersPerDegree } from './wgs84';
 
 export const NEARBY_ADDRESS_RADIUS_M = 200;
 
-export type AddressMatcher = (parcel: Parcel) => ParcelAddresses;
+/** A caller that has the parcel's `findInteriorPoint` passes it, which saves computing it again. */
+export type AddressMatcher = (parcel: Parcel, interiorPoint?: LatLon) => ParcelAddresses;
 
 function groupAddressesByParcelId(
   addresses: Address[],
@@ -54,17 +56,16 @@ export function createAddressMatcher(addresses: Address[], links: AddressLink[])
     return [...ownAddresses].sort(compareAddresses);
   }
 
-  function findNearestAddress(parcel: Parcel): Address | undefined {
-    const { lat, lon } = findInteriorPoint(parcel.geometry);
+  function findNearestAddress({ lat, lon }: LatLon): Address | undefined {
     const [index] = tree.neighbors(lon * scale.x, lat * scale.y, 1, NEARBY_ADDRESS_RADIUS_M);
     return index === undefined ? undefined : addresses[index];
   }
 
-  return (parcel) => {
+  return (parcel, interiorPoint) => {
     const [ownAddress, ...otherAddresses] = findOwnAddresses(parcel);
     if (ownAddress) return { precision: 'exact', addresses: [ownAddress, ...otherAddresses] };
 
-    const address = findNearestAddress(parcel);
+    const address = findNearestAddress(interiorPoint ?? findInteriorPoint(parcel.geometry));
     if (!address) return { precision: 'municipality' };
     const distanceM = Math.ceil(computeBoundaryDistance(address.point, parcel.geometry));
     return { precision: 'nearby', address, distanceM };

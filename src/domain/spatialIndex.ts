@@ -1,5 +1,10 @@
 import Flatbush from 'flatbush';
+import { splitIntoBatches } from './batches';
 import type { Bounds } from './geo';
+import { mapInTimeSlices } from './scheduling';
+
+/** Building one tree cannot be interrupted, and this many items fit in a time slice. */
+const MAX_ITEMS_PER_TREE = 2500;
 
 export type SpatialIndex<Item> = {
   /** Returns the items whose bounding box overlaps `bounds`. */
@@ -24,4 +29,18 @@ export function createSpatialIndex<Item>(
     findOverlapping: ({ west, south, east, north }) =>
       tree.search(west, south, east, north).map((index) => items[index] as Item),
   };
+}
+
+/** Like `createSpatialIndex`, for more items than can be indexed without yielding. */
+export async function createSpatialIndexInTimeSlices<Item>(
+  items: Item[],
+  getBounds: (item: Item) => Bounds,
+  signal?: AbortSignal,
+): Promise<SpatialIndex<Item>> {
+  const indexes = await mapInTimeSlices(
+    splitIntoBatches(items, MAX_ITEMS_PER_TREE),
+    (batch) => createSpatialIndex(batch, getBounds),
+    signal,
+  );
+  return { findOverlapping: (bounds) => indexes.flatMap((index) => index.findOverlapping(bounds)) };
 }
