@@ -18,8 +18,8 @@ export type SharedFile = { uri: string; mimeType: 'application/pdf' | 'text/csv'
 export type Sharing = {
   /** Opens the system share sheet. Also resolves when the user cancels. Calls must not overlap. */
   shareFile(file: SharedFile): Promise<void>;
-  /** Copies the file to a directory that the user picks. */
-  saveFile(file: SharedFile): Promise<'saved' | 'cancelled'>;
+  /** Copies the file to a directory that the user picks. Never replaces a file there. */
+  saveFile(file: SharedFile): Promise<'saved' | 'cancelled' | 'duplicateName'>;
 };
 
 export type LocationFailure = 'denied' | 'servicesOff' | 'timeout';

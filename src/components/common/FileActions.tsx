@@ -17,7 +17,9 @@ export function FileActions({ file }: Props): ReactNode {
   const showToast = useShowToast();
   const shareAction = useAsyncAction(() => sharing.shareFile(file));
   const saveAction = useAsyncAction(async () => {
-    if ((await sharing.saveFile(file)) === 'saved') showToast(t('common.fileSaved'));
+    const outcome = await sharing.saveFile(file);
+    if (outcome === 'saved') showToast(t('common.fileSaved'));
+    if (outcome === 'duplicateName') showToast(t('common.duplicateFileName'), 'information');
   });
 
   return (

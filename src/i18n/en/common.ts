@@ -19,6 +19,7 @@ export const common = {
   notCovered: 'Not covered',
   notVerified: 'Not verified',
   fileSaved: 'File saved',
+  duplicateFileName: 'That folder already has a file with this name',
   coordinatesCopied: 'Coordinates copied',
   baseMaps: { satellite: 'Satellite', plan: 'Plan' },
   sources: {

@@ -21,6 +21,7 @@ export const common: Translations['common'] = {
   notCovered: 'Non couvert',
   notVerified: 'Non vérifié',
   fileSaved: 'Fichier enregistré',
+  duplicateFileName: 'Ce dossier contient déjà un fichier de ce nom',
   coordinatesCopied: 'Coordonnées copiées',
   baseMaps: { satellite: 'Satellite', plan: 'Plan' },
   sources: {
