@@ -60,3 +60,10 @@ export function getDocumentState(
   if (record.status === 'ready') return { status: 'ready' };
   return { status: 'failed', failure: record.failure ?? { kind: 'interrupted' } };
 }
+
+/** Returns the first running state, or else the first failed one, or else `ready`. */
+export function summarizeDocumentStates(states: DocumentState[]): DocumentState {
+  const runningState = states.find(({ status }) => status === 'running');
+  const failedState = states.find(({ status }) => status === 'failed');
+  return runningState ?? failedState ?? { status: 'ready' };
+}

@@ -1,5 +1,67 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { FailureNotice } from '../components/common/FailureNotice';
+import { DocumentRow } from '../components/documents/DocumentRow';
+import { useDocumentActions } from '../components/documents/useDocumentActions';
+import { useLeaveWhenFinished } from '../components/documents/useLeaveWhenFinished';
+import { Screen } from '../components/layout/Screen';
+import { ScreenScrollView } from '../components/layout/ScreenScrollView';
+import { Button } from '../components/ui/Button';
+import { RowGroup } from '../components/ui/Card';
+import { Notice } from '../components/ui/Notice';
+import { getDocumentState, summarizeDocumentStates } from '../domain/documentRecord';
+import { useLocalization } from '../hooks/useLocalization';
+import { useServices } from '../hooks/useServices';
+import type { ScreenProps } from '../navigation/routes';
 
-export function DocumentProgressScreen(): ReactNode {
-  return null;
+export function DocumentProgressScreen({
+  navigation,
+  route,
+}: ScreenProps<'DocumentProgress'>): ReactNode {
+  const { t } = useLocalization();
+  const { documents, stores } = useServices();
+  const actions = useDocumentActions();
+  const liveStates = useStore(documents.liveStates);
+  const records = useStore(stores.documents).filter(({ id }) =>
+    route.params.documentIds.includes(id),
+  );
+  const states = records.map((record) => getDocumentState(record, liveStates));
+  const summary = summarizeDocumentStates(states);
+  const readyCount = states.filter(({ status }) => status === 'ready').length;
+  useLeaveWhenFinished(records, summary.status === 'ready');
+
+  return (
+    <Screen
+      title={t(`documents.progress.titles.${summary.status}`)}
+      subtitle={t('documents.progress.readyCount', { count: readyCount, total: records.length })}
+      footer={
+        summary.status === 'running' ? (
+          <Button
+            variant="secondary"
+            label={t('documents.progress.cancel')}
+            onPress={() => records.forEach(actions.cancelDocument)}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            icon="map-outline"
+            label={t('documents.progress.backToMap')}
+            onPress={() => navigation.popTo('Map')}
+          />
+        )
+      }
+    >
+      <ScreenScrollView>
+        <RowGroup>
+          {records.map((record) => (
+            <DocumentRow key={record.id} record={record} actions={actions} />
+          ))}
+        </RowGroup>
+        {summary.status === 'running' && <Notice message={t('documents.progress.canLeave')} />}
+        {summary.status === 'failed' && summary.failure.kind !== 'parcelNotFound' && (
+          <FailureNotice failure={summary.failure} />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
 }

@@ -3,7 +3,7 @@ import {
   getBoundsCenter,
   getBoundsSize,
   getGeometryBounds,
-  getPointBounds,
+  getPathBounds,
   isPointInBounds,
   mergeBounds,
 } from '../../domain/bounds';
@@ -41,12 +41,12 @@ function listSubjectBounds(parcelBounds: Bounds, shapes: Shape[]): Bounds[] {
   const { widthM, heightM } = getBoundsSize(parcelBounds);
   const sizeM = Math.max(widthM, heightM);
   const nearbyBounds = expandBounds(parcelBounds, Math.max(MIN_NEARBY_DISTANCE_M, sizeM));
-  const nearbyPoints = shapes
-    .filter(({ points }) => points.every((point) => isPointInBounds(point, nearbyBounds)))
-    .flatMap(({ points }) => points);
+  const nearbyShapes = shapes.filter(({ points }) =>
+    points.every((point) => isPointInBounds(point, nearbyBounds)),
+  );
   return [
     expandBounds(parcelBounds, Math.max(MIN_SURROUNDINGS_M, sizeM * SURROUNDINGS_RATIO)),
-    ...nearbyPoints.map((point) => getPointBounds(point, SHAPE_MARGIN_M)),
+    ...nearbyShapes.map(({ points }) => expandBounds(getPathBounds(points), SHAPE_MARGIN_M)),
   ];
 }
 

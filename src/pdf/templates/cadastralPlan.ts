@@ -26,7 +26,7 @@ export type PlanLayer<Item> =
 
 type CadastralPlanData = {
   map: FramedImage;
-  parcels: PlanLayer<Parcel>;
+  neighbors: PlanLayer<Parcel>;
   buildings: PlanLayer<Building>;
   showParcelNumbers: boolean;
 };
@@ -65,7 +65,7 @@ function listFeatures({ parcel, baseMap }: DocumentSubject, data: CadastralPlanD
   for (const { geometry, kind } of getRecords(data.buildings)) {
     features.push({ kind: 'area', geometry, style: buildingStyles[kind] });
   }
-  const neighbors = getRecords(data.parcels).filter(({ id }) => id !== parcel.id);
+  const neighbors = getRecords(data.neighbors);
   for (const { geometry } of neighbors) {
     features.push({ kind: 'area', geometry, style: boundaryStyle });
   }
@@ -86,7 +86,7 @@ function listLegendItems(subject: DocumentSubject, data: CadastralPlanData): Leg
   const { boundary, boundaryCasing, building } = cadastreColors[subject.baseMap];
   const buildingKinds = new Set(getRecords(data.buildings).map(({ kind }) => kind));
   const items: LegendItem[] = [];
-  if (getRecords(data.parcels).length > 0) {
+  if (getRecords(data.neighbors).length > 0) {
     const symbol = { kind: 'line', color: boundary, outlineColor: boundaryCasing } as const;
     items.push({ symbol, text: t('pdf.cadastralPlan.boundary') });
   }
@@ -136,7 +136,7 @@ export function buildCadastralPlan(
     }),
   ];
   const omissions = [
-    describeOmission('parcels', data.parcels, localization),
+    describeOmission('parcels', data.neighbors, localization),
     describeOmission('buildings', data.buildings, localization),
   ].filter(Boolean);
   if (omissions.length > 0) blocks.push({ kind: 'note', text: omissions.join('\n') });

@@ -1,5 +1,8 @@
+import type { Building } from '../../domain/building';
 import type { RecordList } from '../../domain/collections';
 import { ResultLimitError } from '../../domain/errors';
+import type { Bounds } from '../../domain/geo';
+import type { Parcel } from '../../domain/parcel';
 import { chooseFrame } from '../../pdf/map/chooseFrame';
 import {
   buildCadastralPlan,
@@ -13,6 +16,30 @@ import { loadFramedImage, type DocumentJob } from './documentData';
 
 /** With more outlines than this in one figure, the average one is about 3 mm wide. */
 const LIST_OPTIONS = { maxCount: 3000 };
+
+function getNeighborsQuery(
+  { sources }: ServiceContext,
+  parcel: Parcel,
+  bounds: Bounds,
+): Query<RecordList<Parcel>> {
+  return {
+    queryKey: ['planNeighbors', parcel.id, bounds],
+    async queryFn() {
+      const list = await sources.parcels.listParcelsInBounds(bounds, LIST_OPTIONS);
+      return { ...list, records: list.records.filter(({ id }) => id !== parcel.id) };
+    },
+  };
+}
+
+function getBuildingsQuery(
+  { sources }: ServiceContext,
+  bounds: Bounds,
+): Query<RecordList<Building>> {
+  return {
+    queryKey: ['planBuildings', bounds],
+    queryFn: () => sources.parcels.listBuildings(bounds, LIST_OPTIONS),
+  };
+}
 
 async function loadPlanLayer<Item>(
   { queryClient }: ServiceContext,
@@ -34,18 +61,12 @@ export async function loadCadastralPlan(
   const { showBuilt, showParcelNumbers } = context.stores.settings.getState();
   const frameOptions = { heightMm: CADASTRAL_FIGURE_HEIGHT_MM, scale: job.scale };
   const frame = chooseFrame(job.parcel.geometry, job.shapes, frameOptions);
-  const parcelsQuery = {
-    queryKey: ['planParcels', frame.bounds],
-    queryFn: () => context.sources.parcels.listParcelsInBounds(frame.bounds, LIST_OPTIONS),
-  };
-  const buildingsQuery = {
-    queryKey: ['planBuildings', frame.bounds],
-    queryFn: () => context.sources.parcels.listBuildings(frame.bounds, LIST_OPTIONS),
-  };
-  const [map, parcels, buildings] = await Promise.all([
+  const [map, neighbors, buildings] = await Promise.all([
     loadFramedImage(context, job, frame),
-    loadPlanLayer(context, parcelsQuery),
-    showBuilt ? loadPlanLayer(context, buildingsQuery) : ({ status: 'hidden' } as const),
+    loadPlanLayer(context, getNeighborsQuery(context, job.parcel, frame.bounds)),
+    showBuilt
+      ? loadPlanLayer(context, getBuildingsQuery(context, frame.bounds))
+      : ({ status: 'hidden' } as const),
   ]);
-  return buildCadastralPlan(job, { map, parcels, buildings, showParcelNumbers });
+  return buildCadastralPlan(job, { map, neighbors, buildings, showParcelNumbers });
 }

@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { testApp } from './support/testApp';
+
+testApp('an address search leads to the opened cadastral plan of its parcel', async (app) => {
+  await app.openMenuEntry('Search');
+  await app.fill('Address or municipality', '14 rue des tilleuls');
+  await app.press('14 Rue des Tilleuls');
+  await app.press('Generate document');
+  await app.press('1:1,000', 'radio');
+  await app.press('Generate 1 document');
+  await app.waitForText('Page 1 of 1');
+
+  const text = execFileSync('pdftotext', ['-', '-'], { input: await app.readOpenPdf() }).toString();
+
+  assert.match(text, /Cadastral plan/);
+  assert.match(text, /Parcel AB 123 · 14 Rue des Tilleuls/);
+  assert.match(text, /1:1,000/);
+});
+
+testApp('a document is shared from the history after a restart', async (app) => {
+  await app.selectSampleParcel();
+  await app.press('Generate document');
+  await app.press('Generate 1 document');
+  const expectedBytes = await app.readOpenPdf();
+  await app.restart();
+  await app.openMenuEntry('Documents');
+
+  const { fileName, bytes } = await app.readDownload(() => app.press('Share Cadastral plan'));
+
+  assert.match(fileName, /^cadastral-plan_valmery_ab-123_\d{4}-\d{2}-\d{2}\.pdf$/);
+  assert.deepEqual(bytes, expectedBytes);
+});
