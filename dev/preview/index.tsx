@@ -1,0 +1,28 @@
+import 'leaflet/dist/leaflet.css';
+import './preview.css';
+import { registerRootComponent } from 'expo';
+import { TextInput } from 'react-native';
+import { App } from '../../src/App';
+import { createPreview } from './createPreview';
+import { DesktopPage } from './DesktopPage';
+import { PhoneSafeArea } from './PhoneSafeArea';
+
+const MAX_PHONE_WIDTH = 500;
+
+async function startApp(): Promise<void> {
+  // BottomSheetTextInput calls this method, which react-native-web lacks.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+  const { sources, platform, handle } = await createPreview(
+    new URLSearchParams(window.location.search),
+  );
+  window.arpentPreview = handle;
+  registerRootComponent(() => (
+    <PhoneSafeArea>
+      <App sources={sources} platform={platform} />
+    </PhoneSafeArea>
+  ));
+}
+
+if (window.innerWidth > MAX_PHONE_WIDTH) registerRootComponent(DesktopPage);
+else void startApp();
