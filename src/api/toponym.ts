@@ -11,12 +11,13 @@ const STREET_TYPES_BY_ABBREVIATION: Record<string, string> = {
 };
 
 const PARTICLE_REGEX = /^(AUX?|D|DES?|DU|EN|ET|L|LA|LES?|SOUS|SUR)$/;
-const ROMAN_NUMERAL_REGEX = /^[IVX]+$/;
+/** Roman numerals, and the acronyms of intercommunal bodies, estates and roads. */
+const UPPER_CASE_WORD_REGEX = /^([IVX]+|C[ACU]|Z[AI]|ZAC|R[DN])$/;
 
-/** Recases a name that the tax office publishes in capitals: `CHAMP DU PUITS` is `Champ du Puits`. */
+/** Recases a name published in capitals: `CHAMP DU PUITS` becomes `Champ du Puits`. */
 export function formatToponym(name: string): string {
   return name.replace(/[^\s'’-]+/g, (word, offset: number) => {
-    if (ROMAN_NUMERAL_REGEX.test(word)) return word;
+    if (UPPER_CASE_WORD_REGEX.test(word)) return word;
     if (offset > 0 && PARTICLE_REGEX.test(word)) return word.toLowerCase();
     return word.charAt(0) + word.slice(1).toLowerCase();
   });

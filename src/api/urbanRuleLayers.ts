@@ -4,6 +4,7 @@ import { parseMultiPolygon } from './parseGeometry';
 import { optionalTextSchema } from './parseReply';
 import { planTextSchema } from './planText';
 import { buildPlanPageUrl, resolveRegulationLink } from './regulationLink';
+import { formatToponym } from './toponym';
 import type { WfsLayer } from './wfsClient';
 
 const municipalitySchema = z.object({ is_rnu: z.boolean() });
@@ -39,7 +40,7 @@ export function createPlanLayer(baseUrl: string): WfsLayer<UrbanPlan> {
       return {
         id: properties.gpu_doc_id,
         typeCode: properties.du_type,
-        territory: properties.grid_title,
+        territory: properties.grid_title && formatToponym(properties.grid_title),
         approvalDate: parseApprovalDate(properties.name),
         url: buildPlanPageUrl(baseUrl, properties.gpu_doc_id),
       };

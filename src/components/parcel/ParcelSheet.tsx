@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Parcel } from '../../domain/parcel';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -8,6 +8,12 @@ import { useServices } from '../../hooks/useServices';
 import { describeParcel } from '../../i18n/describeParcel';
 import { spacing } from '../../theme';
 import { Sheet } from '../layout/Sheet';
+import { RisksBlock } from '../report/RisksBlock';
+import { RisksTile } from '../report/RisksTile';
+import { TransactionsBlock } from '../report/TransactionsBlock';
+import { ZoningBlock } from '../report/ZoningBlock';
+import { ZoningTile } from '../report/ZoningTile';
+import { Section } from '../ui/Section';
 import { AddressesBlock } from './AddressesBlock';
 import { AreaTile } from './AreaTile';
 import { IdentificationBlock } from './IdentificationBlock';
@@ -17,25 +23,51 @@ type Props = { parcel: Parcel };
 
 export function ParcelSheet({ parcel }: Props): ReactNode {
   const localization = useLocalization();
+  const { t } = localization;
   const { selection } = useServices();
   const addressLine = useParcelAddressLine(parcel);
   const restingHeight = useMapSheetHeight();
   const snapPoints = useMemo(() => [restingHeight, '100%'], [restingHeight]);
+  const [openDetail, setOpenDetail] = useState<'urbanPlan' | 'risks' | null>(null);
+  const title = describeParcel(parcel, localization);
   return (
-    <Sheet
-      title={describeParcel(parcel, localization)}
-      subtitle={addressLine}
-      snapPoints={snapPoints}
-      isModal={false}
-      onClose={selection.clearSelection}
-    >
-      <View style={styles.tiles}>
-        <AreaTile parcel={parcel} />
-      </View>
-      <ParcelActions parcel={parcel} />
-      <IdentificationBlock parcel={parcel} />
-      <AddressesBlock parcel={parcel} />
-    </Sheet>
+    <>
+      <Sheet
+        title={title}
+        subtitle={addressLine}
+        snapPoints={snapPoints}
+        isModal={false}
+        onClose={selection.clearSelection}
+      >
+        <View style={styles.tiles}>
+          <AreaTile parcel={parcel} />
+          <ZoningTile parcel={parcel} onPress={() => setOpenDetail('urbanPlan')} />
+          <RisksTile parcel={parcel} onPress={() => setOpenDetail('risks')} />
+        </View>
+        <ParcelActions parcel={parcel} />
+        <Section title={t('transactions.title')}>
+          <TransactionsBlock parcel={parcel} />
+        </Section>
+        <Section title={t('urbanPlan.title')}>
+          <ZoningBlock parcel={parcel} />
+        </Section>
+        <IdentificationBlock parcel={parcel} />
+        <AddressesBlock parcel={parcel} />
+      </Sheet>
+      {openDetail && (
+        <Sheet
+          title={t(`${openDetail}.title`)}
+          subtitle={title}
+          onClose={() => setOpenDetail(null)}
+        >
+          {openDetail === 'risks' ? (
+            <RisksBlock parcel={parcel} />
+          ) : (
+            <ZoningBlock parcel={parcel} />
+          )}
+        </Sheet>
+      )}
+    </>
   );
 }
 
