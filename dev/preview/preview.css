@@ -23,6 +23,13 @@ div:has(+ input[role='switch']) {
   outline: none;
 }
 
+/* Opaque tiles overlap slightly, which hides their seams at a fractional zoom. */
+.leaflet-layer[style*='z-index: 0'] img.leaflet-tile {
+  width: 256.5px !important;
+  height: 256.5px !important;
+  mix-blend-mode: normal;
+}
+
 .map-marker {
   display: flex;
   width: max-content;
