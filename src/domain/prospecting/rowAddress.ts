@@ -18,7 +18,7 @@ export type GeocodedAddress = Address & { score: number };
 
 /** A number or a range, with its suffix. A separate `R` abbreviates "rue" and is not a suffix. */
 const NUMBERED_STREET_REGEX =
-  /^(\d+(?: ?[-/] ?\d+)?(?: ?(?:bis|ter|quater)|[a-z]| [a-h])?)[ ,]+(.+)$/i;
+  /^(\d+(?: ?[-/] ?\d+)?(?: ?(?:bis|ter|quater)|[a-z]| [a-h])?)[ ,][ ,-]*(.+)$/i;
 
 export function splitStreetAddress(text: string): StreetAddress {
   const line = text.replace(/\s+/g, ' ').trim();

@@ -1,0 +1,27 @@
+import { createMemoryDevice } from '../../dev/fakes/memoryDevice';
+import { updateListSettings } from '../../src/domain/prospecting/criteria';
+import { createStores } from '../../src/storage/createStores';
+import frozenCriteria from './frozen/prospecting.v1.json';
+
+async function openStore(storage) {
+  const { prospecting } = createStores(storage);
+  await prospecting.load();
+  return prospecting;
+}
+
+it('opens the criteria stored by version 1', async () => {
+  const { keyValueStorage } = createMemoryDevice();
+  await keyValueStorage.setItem('arpent.prospecting', JSON.stringify(frozenCriteria));
+
+  expect((await openStore(keyValueStorage)).getState()).toEqual(frozenCriteria.data);
+});
+
+it('keeps the filters and sort across a restart', async () => {
+  const { keyValueStorage } = createMemoryDevice();
+  const settings = { filters: { maxBuiltRatio: 0 }, sort: 'street' } as const;
+  const store = await openStore(keyValueStorage);
+
+  await store.update((criteria) => updateListSettings(criteria, settings));
+
+  expect((await openStore(keyValueStorage)).getState().parcels).toEqual(settings);
+});
