@@ -5,8 +5,8 @@ import { TEXT_STYLES, type TextStyleName } from './textStyles';
  * upper bounds for Helvetica, Arial and Roboto.
  */
 const WIDTH_CLASSES: [characters: string, regularEm: number, boldEm: number][] = [
-  ["iîïjl'’", 0.25, 0.28],
-  [' \u00a0.,IÎÏ|', 0.28, 0.3],
+  ["ijl'’", 0.25, 0.28],
+  [' \u00a0.,îïIÎÏ|', 0.28, 0.3],
   [':;!·', 0.34, 0.34],
   ['ftr()[]-', 0.35, 0.39],
   ['/"*°²', 0.44, 0.48],

@@ -10,6 +10,8 @@ import { PARCEL_IDS } from '../../fixtures/parcelIds';
 import type { Scene, SceneDriver } from '../scene';
 
 const LOADING_LATENCY_MS = 60_000;
+/** In French, the entry of the urban documents starts with the same word. */
+const HISTORY_MENU_ENTRY = /^Documents(?! d’urbanisme)/;
 const { center } = getPlot(createFixture(), PARCEL_IDS.sample);
 
 /** `offsetsM` are metres east and north of the centre of the sample parcel. */
@@ -109,7 +111,7 @@ export const scenes: Scene[] = [
     name: 'documents-history',
     settings: { defaultBaseMap: 'plan' },
     async run(app) {
-      await app.openMenuEntry(app.t('documents.history.title'));
+      await app.openMenuEntry(HISTORY_MENU_ENTRY);
       await app.capture('documents-empty');
       await app.press(app.t('documents.noParcel.action'));
       await app.selectParcel(PARCEL_IDS.withTwelveAddresses);
@@ -117,7 +119,7 @@ export const scenes: Scene[] = [
       await submitAllTypes(app);
       await capturePlans(app, 'documents-plan');
       await app.press(app.t('documents.progress.backToMap'));
-      await app.openMenuEntry(app.t('documents.history.title'));
+      await app.openMenuEntry(HISTORY_MENU_ENTRY);
       await app.capture('documents-history');
       await app.press(app.t('documents.history.edit'));
       await app.press(
@@ -147,7 +149,7 @@ export const scenes: Scene[] = [
     name: 'documents-long-history',
     stores: { documents: LONG_HISTORY },
     async run(app) {
-      await app.openMenuEntry(app.t('documents.history.title'));
+      await app.openMenuEntry(HISTORY_MENU_ENTRY);
       await app.capture('documents-long-history');
     },
   },

@@ -11,7 +11,7 @@ export function ScalePicker({ scale, onChange }: Props): ReactNode {
   const choices: ScaleChoice[] = ['auto', ...SELECTABLE_SCALES];
   return (
     <Section title={t('documents.generate.scale')}>
-      <ChipRow overflow="scroll">
+      <ChipRow>
         {choices.map((choice) => (
           <Chip
             key={choice}

@@ -7,8 +7,8 @@ import { findLongestVisibleSegment, findVisibleCenter } from './labelPositions';
 import type { FrameSize } from './mapFrame';
 import type { MapOverlay } from './symbols';
 
-/** Half the height of a digit, in em. */
-const HALF_DIGIT_HEIGHT_EM = 0.4;
+/** Half the height of a digit with its halo, and a margin that keeps the boundary visible. */
+const MIN_CLEARANCE_EM = 0.7;
 
 type AreaLabel = StyledText & { color: string; haloColor: string };
 
@@ -32,7 +32,7 @@ export function renderAreaLabel(
   overlays: MapOverlay[],
 ): Markup | null {
   const center = findVisibleCenter(parts, size);
-  if (!center || center.clearanceMm < HALF_DIGIT_HEIGHT_EM * TEXT_STYLES[style].sizeMm) return null;
+  if (!center || center.clearanceMm < MIN_CLEARANCE_EM * TEXT_STYLES[style].sizeMm) return null;
   const widthMm = measureText(text, style);
   if (overlays.some((overlay) => isNearOverlay(center, widthMm / 2, overlay))) return null;
 

@@ -9,7 +9,9 @@ import { toGroundLength, type MapFrame } from './mapFrame';
 import { buildAreaPath, projectGeometry, renderPath, type PathStyle } from './paths';
 import type { MapOverlay } from './symbols';
 
-const LOCATOR_RADIUS_MM = 6;
+const LOCATOR_RADIUS_MM = 7;
+/** A parcel whose diagonal is shorter than this gets the locator ring. */
+const MIN_DIAGONAL_MM = 11;
 
 const OUTLINE_STYLE: PathStyle = {
   stroke: selectionStyle.color,
@@ -30,7 +32,7 @@ export function renderSelectedParcel(
   const radiusM = toGroundLength(LOCATOR_RADIUS_MM, frame.scale);
   const { color: fill, casingColor, fillOpacity } = selectionStyle;
 
-  if (Math.max(widthM, heightM) < radiusM) {
+  if (Math.hypot(widthM, heightM) < toGroundLength(MIN_DIAGONAL_MM, frame.scale)) {
     const center = getBoundsCenter(bounds);
     return markup`
       ${renderPath(path, { stroke: casingColor, strokeWidthMm: 0.25, fill })}

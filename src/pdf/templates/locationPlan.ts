@@ -1,4 +1,5 @@
-import { formatPostalAddress, type ParcelAddresses } from '../../domain/address';
+import { formatPostalAddress, type Address, type ParcelAddresses } from '../../domain/address';
+import { groupByKey } from '../../domain/collections';
 import { formatCoordinates } from '../../domain/coordinates';
 import { findInteriorPoint } from '../../domain/geometry';
 import { joinDetails } from '../../domain/text';
@@ -32,6 +33,18 @@ export function chooseLocationFrames({
   return { close, wide: chooseFrame(parcel.geometry, [], { heightMm, minScale }) };
 }
 
+/** Returns one line per street, such as `13, 15 Allée de la Gare, 10510 Valmery`. */
+function formatAddressLines(addresses: Address[]): string {
+  const streets = groupByKey(addresses, (address) =>
+    formatPostalAddress({ ...address, houseNumber: '' }),
+  );
+  const lines = [...streets].map(([street, streetAddresses]) => {
+    const houseNumbers = streetAddresses.map(({ houseNumber }) => houseNumber).filter(Boolean);
+    return `${houseNumbers.join(', ')} ${street}`.trim();
+  });
+  return lines.join('\n');
+}
+
 /** Lists every address of the parcel, or says why it has none. */
 function buildAddressDetail(
   { parcel, localization }: DocumentSubject,
@@ -47,7 +60,7 @@ function buildAddressDetail(
   const { addresses } = result.value;
   return {
     label: t('parcel.addresses', { count: addresses.length }),
-    value: { text: joinDetails(addresses.map(formatPostalAddress)), isStrong: true },
+    value: { text: formatAddressLines(addresses), isStrong: true },
   };
 }
 
@@ -70,12 +83,12 @@ export function buildLocationPlan(
         kind: 'cards',
         cards: [buildReferenceCard(subject), buildMunicipalityCard(subject), coordinatesCard],
       },
-      { kind: 'details', items: [buildAddressDetail(subject, addresses)] },
       { kind: 'heading', text: wideTitle },
       // At this scale the shapes and their numbers would hide the parcel.
       { kind: 'map', ...wideMap, parcel, shapes: [], features: [] },
       { kind: 'heading', text: closeTitle },
       ...buildFigureBlocks(subject, closeMap),
+      { kind: 'details', items: [buildAddressDetail(subject, addresses)] },
     ],
   };
 }
