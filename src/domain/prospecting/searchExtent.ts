@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { getBoundsSize, getPointBounds, isPointInBounds } from '../bounds';
 import { boundsSchema, latLonSchema, type Bounds, type LatLon } from '../geo';
-import { computeDistance } from '../geodesy';
 import { municipalitySchema } from '../municipality';
+import { getMetersPerDegree } from '../wgs84';
 
 export const NEARBY_RADIUS_M = 500;
 
@@ -38,5 +38,7 @@ export function isExtentTooLarge(extent: SearchExtent): boolean {
 
 export function isPointInExtent(point: LatLon, extent: SpatialExtent): boolean {
   if (extent.kind === 'view') return isPointInBounds(point, extent.bounds);
-  return computeDistance(extent.center, point) <= NEARBY_RADIUS_M;
+  const { lat, lon } = extent.center;
+  const scale = getMetersPerDegree(lat);
+  return Math.hypot((point.lon - lon) * scale.x, (point.lat - lat) * scale.y) <= NEARBY_RADIUS_M;
 }

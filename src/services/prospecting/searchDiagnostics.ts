@@ -125,6 +125,6 @@ export async function searchDiagnostics(
   if (extent.kind === 'municipality' || !isOverseas(extent))
     return buildReadyResult(rows, omittedCounts);
 
-  const { items, unlocatedCount } = await selectInExtent(rows, extent, context.signal);
+  const { items, unlocatedCount } = selectInExtent(rows, extent);
   return buildReadyResult(items, { ...omittedCounts, unlocated: unlocatedCount });
 }

@@ -96,7 +96,7 @@ export async function searchPermits(
   const { items, unlocatedCount } =
     extent.kind === 'municipality'
       ? selectInMunicipality(sites.records, extent.municipality.inseeCode)
-      : await selectInExtent(sites.records, extent, context.signal);
+      : selectInExtent(sites.records, extent);
   assertWithinLimit('rows', items.length);
 
   const rows = await buildRows(context, items, extent, permits.municipalityNames);
