@@ -28,6 +28,10 @@ export function subscribeToPresses(
     onLongPress({ lat, lon: lng }, { x, y });
   }
 
+  function preventDefaultAfterLongPress(event: Event): void {
+    if (isLongPress) event.preventDefault();
+  }
+
   function handlePointerDown(event: PointerEvent): void {
     cancelLongPress();
     isLongPress = false;
@@ -39,8 +43,10 @@ export function subscribeToPresses(
   container.addEventListener('pointerdown', handlePointerDown, options);
   container.addEventListener('pointerup', cancelLongPress, options);
   container.addEventListener('pointercancel', cancelLongPress, options);
+  // Lifting the finger would otherwise emit a click, which dismisses the popover.
+  container.addEventListener('touchend', preventDefaultAfterLongPress, options);
   // The event's target can be the popover that the long press has just opened.
-  window.addEventListener('contextmenu', (event) => isLongPress && event.preventDefault(), options);
+  window.addEventListener('contextmenu', preventDefaultAfterLongPress, options);
   map.on('dragstart', cancelLongPress);
   map.on('click', ({ latlng }) => {
     if (!isLongPress) onPress({ lat: latlng.lat, lon: latlng.wrap().lng });
