@@ -2,7 +2,7 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
 const CORE_DIRECTORIES = ['domain', 'config', 'theme', 'i18n'];
-const SERVICE_DIRECTORIES = [...CORE_DIRECTORIES, 'api', 'platform', 'storage', 'pdf', 'services'];
+const NODE_DIRECTORIES = [...CORE_DIRECTORIES, 'api', 'storage', 'pdf', 'services'];
 
 /** The import table of docs/architecture.md: what each directory of src/ may import from src/. */
 const ALLOWED_IMPORTS = {
@@ -14,7 +14,7 @@ const ALLOWED_IMPORTS = {
   platform: ['domain', 'config', 'theme'],
   storage: ['domain', 'config', 'platform'],
   pdf: ['domain', 'theme', 'i18n'],
-  services: SERVICE_DIRECTORIES,
+  services: [...CORE_DIRECTORIES, 'api', 'platform', 'storage', 'pdf'],
   'components/ui': ['theme'],
 };
 
@@ -71,8 +71,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: SERVICE_DIRECTORIES.map((directory) => `src/${directory}/**/*.ts`),
-    ignores: ['src/platform/**'],
+    files: NODE_DIRECTORIES.map((directory) => `src/${directory}/**/*.ts`),
     rules: {
       'no-restricted-imports': [
         'error',

@@ -14,7 +14,7 @@ const PAIR_REGEXES = COORDINATE_PATTERNS.map(
   (pattern) => new RegExp(`^(${pattern})[ ,;/]+(${pattern})$`),
 );
 /** `48,85` is one number with a decimal comma, not a pair of integers. */
-const SINGLE_NUMBER_REGEX = new RegExp(`^[+-]?${NUMBER}$`);
+const SINGLE_NUMBER_REGEX = new RegExp(`^[+-]?${NUMBER} ?°?$`);
 
 /** `axis` is null without a hemisphere letter. */
 type Coordinate = { degrees: number; axis: Axis | null };

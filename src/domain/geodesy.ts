@@ -32,8 +32,9 @@ type Arc = {
 };
 
 function getLongitudeDifference(start: LatLon, end: LatLon): number {
-  const degrees = end.lon - start.lon;
-  return toRadians(degrees - 360 * Math.round(degrees / 360));
+  // Across the antimeridian, shifting each end by 180° before subtracting loses no digit.
+  const shift = 180 * Math.round((end.lon - start.lon) / 360);
+  return toRadians(end.lon - shift - (start.lon + shift));
 }
 
 function getReducedLatitude(lat: number): number {
