@@ -9,6 +9,7 @@ import { ScreenScrollView } from '../components/layout/ScreenScrollView';
 import { Button } from '../components/ui/Button';
 import { RowGroup } from '../components/ui/Card';
 import { Notice } from '../components/ui/Notice';
+import { Section } from '../components/ui/Section';
 import { getDocumentState, summarizeDocumentStates } from '../domain/documentRecord';
 import { useLocalization } from '../hooks/useLocalization';
 import { useServices } from '../hooks/useServices';
@@ -28,6 +29,12 @@ export function DocumentProgressScreen({
   const states = records.map((record) => getDocumentState(record, liveStates));
   const summary = summarizeDocumentStates(states);
   const readyCount = states.filter(({ status }) => status === 'ready').length;
+  const isRunning = summary.status === 'running';
+  // In the footer, it would receive the second tap of a double tap on Generate.
+  const cancelAction = {
+    label: t('documents.progress.cancel'),
+    onPress: () => records.forEach(actions.cancelDocument),
+  };
   useLeaveWhenFinished(records, summary.status === 'ready');
 
   return (
@@ -35,13 +42,7 @@ export function DocumentProgressScreen({
       title={t(`documents.progress.titles.${summary.status}`)}
       subtitle={t('documents.progress.readyCount', { count: readyCount, total: records.length })}
       footer={
-        summary.status === 'running' ? (
-          <Button
-            variant="secondary"
-            label={t('documents.progress.cancel')}
-            onPress={() => records.forEach(actions.cancelDocument)}
-          />
-        ) : (
+        !isRunning && (
           <Button
             variant="secondary"
             icon="map-outline"
@@ -52,12 +53,17 @@ export function DocumentProgressScreen({
       }
     >
       <ScreenScrollView>
-        <RowGroup>
-          {records.map((record) => (
-            <DocumentRow key={record.id} record={record} actions={actions} />
-          ))}
-        </RowGroup>
-        {summary.status === 'running' && <Notice message={t('documents.progress.canLeave')} />}
+        <Section
+          title={t('documents.generate.documents')}
+          action={isRunning ? cancelAction : undefined}
+        >
+          <RowGroup>
+            {records.map((record) => (
+              <DocumentRow key={record.id} record={record} actions={actions} />
+            ))}
+          </RowGroup>
+        </Section>
+        {isRunning && <Notice message={t('documents.progress.canLeave')} />}
         {summary.status === 'failed' && summary.failure.kind !== 'parcelNotFound' && (
           <FailureNotice failure={summary.failure} />
         )}

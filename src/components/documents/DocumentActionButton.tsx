@@ -8,7 +8,7 @@ import type { DocumentActions } from './useDocumentActions';
 
 type Props = { record: DocumentRecord; state: DocumentState; actions: DocumentActions };
 
-/** Share, Cancel or Retry, according to `state`. */
+/** Share or Retry, according to `state`. */
 export function DocumentActionButton({ record, state, actions }: Props): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
@@ -24,17 +24,9 @@ export function DocumentActionButton({ record, state, actions }: Props): ReactNo
       />
     );
   }
-  if (state.status === 'running') {
-    return (
-      <IconButton
-        variant="muted"
-        icon="close"
-        color="textSecondary"
-        label={t('documents.row.cancel', { name })}
-        onPress={() => actions.cancelDocument(record)}
-      />
-    );
-  }
+  // A Cancel button here would receive the second tap of a double tap on Retry.
+  if (state.status === 'running') return null;
+
   const isFileMissing = state.failure.kind === 'missingFile';
   return (
     <Button

@@ -19,7 +19,7 @@ const FAILURE_ICON = { icon: 'alert-circle-outline', color: 'error' } as const;
 type Props = {
   record: DocumentRecord;
   actions: DocumentActions;
-  /** Replaces the Share, Cancel or Retry button. */
+  /** Replaces the Share or Retry button. */
   button?: ReactNode;
 };
 

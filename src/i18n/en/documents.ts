@@ -36,7 +36,7 @@ export const documents = {
     saving: 'Saving…',
   },
   progress: {
-    titles: { running: 'Generating', ready: 'Documents ready', failed: 'Generation incomplete' },
+    titles: { running: 'Generating', ready: 'Documents ready', failed: 'Not completed' },
     readyCount_one: '{{count, integer}} of {{total, integer}} ready',
     readyCount_other: '{{count, integer}} of {{total, integer}} ready',
     canLeave: 'You can leave this screen. The work continues, and the result is kept in Documents.',
@@ -64,7 +64,6 @@ export const documents = {
     retry: 'Retry {{name}}',
     regenerate: 'Regenerate',
     regenerateNamed: 'Regenerate {{name}}',
-    cancel: 'Cancel {{name}}',
     delete: 'Delete {{name}}',
     parcelNotFound: 'Parcel not found in the cadastre',
   },

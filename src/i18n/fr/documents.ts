@@ -72,7 +72,6 @@ export const documents: Translations['documents'] = {
     retry: 'Réessayer {{name}}',
     regenerate: 'Régénérer',
     regenerateNamed: 'Régénérer {{name}}',
-    cancel: 'Annuler {{name}}',
     delete: 'Supprimer {{name}}',
     parcelNotFound: 'Parcelle introuvable au cadastre',
   },
