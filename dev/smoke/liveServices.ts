@@ -8,7 +8,7 @@ import { launchChromium, printPdf } from '../chromium';
 import { createMemoryDevice } from '../fakes/memoryDevice';
 import { resolveBaseUrls } from '../providerProxy';
 
-export type LiveEnvironment = {
+type LiveEnvironment = {
   services: Services;
   /** Copies a file of the app's document directory to `outputDirectory`, and prints its path. */
   copyFile(filePath: string, outputDirectory: string): Promise<void>;

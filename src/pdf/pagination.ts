@@ -15,7 +15,7 @@ export type Fragment = {
   repeatedHeader?: Fragment;
 };
 
-export type PositionedFragment = { fragment: Fragment; y: number };
+type PositionedFragment = { fragment: Fragment; y: number };
 
 function getGap(previous: Fragment | undefined, next: Fragment): number {
   return previous ? (previous.gapAfterMm ?? next.gapBeforeMm ?? 0) : 0;

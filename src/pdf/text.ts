@@ -8,7 +8,7 @@ import { TEXT_STYLES, type TextStyleName } from './textStyles';
  */
 const FONT_MAGNIFICATION = 10;
 
-export type TextPosition = {
+type TextPosition = {
   x: number;
   y: number;
   anchor?: 'middle' | 'end';

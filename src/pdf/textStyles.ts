@@ -1,6 +1,6 @@
 import { colors } from '../theme';
 
-export type TextStyle = {
+type TextStyle = {
   sizeMm: number;
   lineHeightMm: number;
   color: string;

@@ -26,7 +26,7 @@ const SURROUNDINGS_RATIO = 0.08;
 const MIN_NEARBY_DISTANCE_M = 250;
 const SHAPE_MARGIN_M = 5;
 
-export type FrameOptions = {
+type FrameOptions = {
   heightMm: number;
   /** The default is `auto`. */
   scale?: number | 'auto';
