@@ -1,0 +1,61 @@
+import { encodeCsv } from '../../domain/csv';
+import { throwIfCancelled } from '../../domain/errors';
+import type { ExportRecord } from '../../domain/exports/exportRecord';
+import type { ExportOptions, ExportRequest, ExportStep } from '../../domain/exports/exportRequest';
+import { encodePreviewTable } from '../../domain/exports/previewTable';
+import { listFileNameParts } from '../../i18n/describeExport';
+import { buildExportTable } from '../../i18n/exportTable';
+import { composeProspectingList } from '../../pdf/prospectingList';
+import { renderPages } from '../../pdf/renderPages';
+import { getLocalization, type ServiceContext } from '../serviceContext';
+import type { ExportRepository } from './exportRepository';
+
+const CSV_STEPS: ExportStep[] = ['rows', 'saving'];
+const PDF_STEPS: ExportStep[] = ['rows', 'layout', 'printing', 'saving'];
+
+/** Produces every file in memory before it stores any, so a failure leaves nothing behind. */
+export async function produceExport(
+  context: ServiceContext,
+  repository: ExportRepository,
+  request: ExportRequest,
+  { signal, onProgress }: ExportOptions = {},
+): Promise<ExportRecord> {
+  const { query, searchText, format, includesPdf, previousExport } = request;
+  const localization = getLocalization(context);
+  const steps = includesPdf ? PDF_STEPS : CSV_STEPS;
+
+  function beginStep(step: ExportStep): void {
+    throwIfCancelled(signal);
+    onProgress?.({ phase: 'export', step, ratio: (steps.indexOf(step) + 1) / (steps.length + 1) });
+  }
+
+  beginStep('rows');
+  const table = await buildExportTable(request, localization, signal);
+  const csv = await encodeCsv(
+    [table.columns.map(({ title }) => title), ...table.rows.map(({ cells }) => cells)],
+    { format, language: localization.language, signal },
+  );
+  const preview = await encodePreviewTable(table, signal);
+  const newRowCount = table.rows.filter(({ isNew }) => isNew).length;
+  const comparison = previousExport
+    ? { previousCreatedAt: previousExport.createdAt, newRowCount }
+    : null;
+
+  let pdf: Uint8Array | null = null;
+  if (includesPdf) {
+    beginStep('layout');
+    const list = { ...request, table, comparison };
+    const content = await composeProspectingList(list, localization, signal);
+    const html = await renderPages(content, localization, signal);
+    beginStep('printing');
+    pdf = await context.printQueue.printPdf({ html, orientation: content.orientation }, signal);
+  }
+
+  beginStep('saving');
+  const now = new Date();
+  const rowCount = table.rows.length;
+  return repository.saveExport(
+    { query, searchText, format, rowCount, comparison, createdAt: now.toISOString() },
+    { nameParts: listFileNameParts(request, now, localization), csv, preview, pdf },
+  );
+}
