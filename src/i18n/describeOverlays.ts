@@ -4,6 +4,7 @@ import { joinDetails } from '../domain/text';
 import { UNITS } from '../domain/units';
 import { cropGroupNames, cropNames } from './en/cropNames';
 import type { Localization } from './localization';
+import { NO_BREAK_SPACE } from './numberFormat';
 
 const HECTARE_DECIMAL_COUNT = 2;
 
@@ -50,7 +51,9 @@ export function describeDroneLookup(lookup: DroneLookup, localization: Localizat
   const { t } = localization;
   if (lookup.status === 'restricted') {
     const title = describeDroneLimit(lookup.limit, localization);
-    return { title, subtitle: lookup.descriptions.join('\n') };
+    // The provider writes a breaking space before a colon or a unit.
+    const subtitle = lookup.descriptions.join('\n').replace(/ (?=:|m$)/gm, NO_BREAK_SPACE);
+    return { title, subtitle };
   }
   if (lookup.status === 'noZone') {
     return { title: t('overlays.drone.noZone'), subtitle: t('overlays.drone.generalCeiling') };

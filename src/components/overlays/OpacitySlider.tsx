@@ -21,7 +21,7 @@ export function OpacitySlider({ label, opacity, onChange }: Props): ReactNode {
   const { formatPercent } = useLocalization();
   const [draggedOpacity, setDraggedOpacity] = useState<number | null>(null);
   const isDraggingRef = useRef(false);
-  // Without it, the pan gesture of the enclosing sheet cancels the drag.
+  // Keeps the pan gesture of the enclosing sheet from cancelling the drag on Android.
   const nativeGesture = useMemo(
     () =>
       Gesture.Native()
@@ -50,21 +50,24 @@ export function OpacitySlider({ label, opacity, onChange }: Props): ReactNode {
   return (
     <View style={styles.row}>
       <GestureDetector gesture={nativeGesture}>
-        <Slider
-          accessibilityLabel={label}
-          minimumValue={0}
-          maximumValue={100}
-          step={STEP_PERCENT}
-          tapToSeek
-          value={Math.round(opacity * 100)}
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.inputBorder}
-          thumbTintColor={colors.accent}
-          onSlidingStart={handleSlidingStart}
-          onValueChange={handleValueChange}
-          onSlidingComplete={handleSlidingComplete}
-          style={styles.slider}
-        />
+        {/* The gesture needs a native view, and the slider's own wrapper can be flattened. */}
+        <View collapsable={false} style={styles.track}>
+          <Slider
+            accessibilityLabel={label}
+            minimumValue={0}
+            maximumValue={100}
+            step={STEP_PERCENT}
+            tapToSeek
+            value={Math.round(opacity * 100)}
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={colors.inputBorder}
+            thumbTintColor={colors.accent}
+            onSlidingStart={handleSlidingStart}
+            onValueChange={handleValueChange}
+            onSlidingComplete={handleSlidingComplete}
+            style={styles.slider}
+          />
+        </View>
       </GestureDetector>
       <AppText variant="secondaryStrong" color="textSecondary" align="right" style={styles.value}>
         {formatPercent(draggedOpacity ?? opacity)}
@@ -75,6 +78,7 @@ export function OpacitySlider({ label, opacity, onChange }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  slider: { flex: 1, height: sizes.touchTarget },
+  track: { flex: 1 },
+  slider: { height: sizes.touchTarget },
   value: { minWidth: sizes.touchTarget, fontVariant: ['tabular-nums'] },
 });

@@ -6,7 +6,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useSetting } from '../../hooks/useSetting';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { spacing } from '../../theme';
-import { Notice } from '../ui/Notice';
+import { AppText } from '../ui/AppText';
 import { SwitchRow } from '../ui/SwitchRow';
 import { OpacitySlider } from './OpacitySlider';
 import { OVERLAY_ICONS } from './overlayIcons';
@@ -39,7 +39,11 @@ export function OverlayRow({ overlay }: Props): ReactNode {
       />
       {overlays[overlay] && (
         <View style={styles.details}>
-          {hiddenOverlays.length > 0 && <Notice message={message} />}
+          {hiddenOverlays.length > 0 && (
+            <AppText variant="secondaryStrong" color="warning">
+              {message}
+            </AppText>
+          )}
           <OpacitySlider
             label={t('overlays.opacity', { name })}
             opacity={overlayOpacity[overlay]}

@@ -11,7 +11,7 @@ const TYPICAL_CARD_HEIGHT = 280;
 const ARROW_INSET = 24;
 
 /** All values are in points, from the edges of the viewport. */
-export type PopoverLayout = {
+type PopoverLayout = {
   card: { left: number; width: number; maxHeight: number } & ({ top: number } | { bottom: number });
   arrowCenter: PlanarPoint;
 };

@@ -14,10 +14,11 @@ type Props = {
 
 export function CategoryChips({ groups, selectedCategory, onSelect }: Props): ReactNode {
   const { t, formatNumber } = useLocalization();
+  const fileCount = groups.flatMap((group) => group.files).length;
   return (
     <ChipRow overflow="scroll">
       <Chip
-        label={t('planningDocuments.allCategories')}
+        label={joinDetails([t('planningDocuments.allCategories'), formatNumber(fileCount)])}
         isSelected={selectedCategory === null}
         onPress={() => onSelect(null)}
       />

@@ -6,9 +6,9 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { usePlatform } from '../../hooks/usePlatform';
 import { spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
-import { RowGroup } from '../ui/Card';
+import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
-import { ListRow } from '../ui/ListRow';
+import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';
 import { Tag } from '../ui/Tag';
 
@@ -19,38 +19,40 @@ export function PlanSummary({ plan }: Props): ReactNode {
   const platform = usePlatform();
   const openPageAction = useAsyncAction(() => platform.openUrl(plan.pageUrl));
   const { type, status, approvalDate, files } = plan;
+  const approvalText = approvalDate
+    ? t('planningDocuments.approvedOn', { date: formatDate(approvalDate) })
+    : t('planningDocuments.unknownApprovalDate');
 
   return (
     <View style={styles.summary}>
-      <RowGroup>
-        <ListRow
-          icon="business-outline"
-          iconColor="zoning"
-          title={t(`planningDocuments.types.${type ?? 'unknown'}`)}
-          subtitle={plan.intercommunalName ?? undefined}
-          actions={
-            <IconButton
-              icon="open-outline"
-              color="accent"
-              label={t('planningDocuments.openPage')}
-              onPress={openPageAction.run}
-            />
-          }
-        >
-          <AppText variant="secondary" color="textMuted">
-            {approvalDate
-              ? t('planningDocuments.approvedOn', { date: formatDate(approvalDate, 'long') })
-              : t('planningDocuments.unknownApprovalDate')}
-          </AppText>
-          <View style={styles.tags}>
-            <Tag
-              label={t(`planningDocuments.statuses.${status}`)}
-              color={status === 'inForce' ? 'success' : 'warning'}
-            />
-            <Tag label={t('planningDocuments.fileCount', { count: files.length })} />
+      <Card style={styles.card}>
+        <View style={styles.titleRow}>
+          <IconTile icon="business-outline" color="zoning" />
+          <View style={styles.titles}>
+            <AppText role="heading" variant="rowTitle">
+              {t(`planningDocuments.types.${type ?? 'unknown'}`)}
+            </AppText>
+            {plan.intercommunalName !== null && (
+              <AppText variant="secondary" color="textMuted">
+                {plan.intercommunalName}
+              </AppText>
+            )}
           </View>
-        </ListRow>
-      </RowGroup>
+          <IconButton
+            icon="open-outline"
+            color="accent"
+            label={t('planningDocuments.openPage')}
+            onPress={openPageAction.run}
+          />
+        </View>
+        <View style={styles.tags}>
+          <Tag
+            label={t(`planningDocuments.statuses.${status}`)}
+            color={status === 'inForce' ? 'success' : 'warning'}
+          />
+          <Tag label={approvalText} />
+        </View>
+      </Card>
       {status !== 'inForce' && (
         <Notice tone="warning" message={t(`planningDocuments.warnings.${status}`)} />
       )}
@@ -62,5 +64,8 @@ export function PlanSummary({ plan }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: 6 },
+  card: { gap: spacing.sm, padding: spacing.md, paddingRight: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1, marginLeft: spacing.md },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

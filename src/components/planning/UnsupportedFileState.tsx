@@ -2,22 +2,20 @@ import type { ReactNode } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { usePlatform } from '../../hooks/usePlatform';
-import { MAX_CACHE_BYTES } from '../../storage/fileCache';
 import { EmptyState } from '../ui/EmptyState';
 
 type Props = { reason: 'notPdf' | 'tooLarge'; url: string; onRetry: () => void };
 
 export function UnsupportedFileState({ reason, url, onRetry }: Props): ReactNode {
-  const { t, formatFileSize } = useLocalization();
+  const { t } = useLocalization();
   const platform = usePlatform();
   const openAction = useAsyncAction(() => platform.openUrl(url));
-  const limit = formatFileSize(MAX_CACHE_BYTES);
   return (
     <EmptyState
       tone="warning"
       icon="document-outline"
       title={t(`planningDocuments.download.${reason}.title`)}
-      message={t(`planningDocuments.download.${reason}.message`, { limit })}
+      message={t(`planningDocuments.download.${reason}.message`)}
       action={{
         label: t('planningDocuments.download.openInBrowser'),
         icon: 'open-outline',

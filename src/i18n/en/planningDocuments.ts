@@ -2,7 +2,7 @@ export const planningDocuments = {
   title: 'Urban documents',
   subtitle: 'Regulation, zoning plan, annexes',
   chooseMunicipality: 'Choose a municipality',
-  changeMunicipality: 'Choose another municipality',
+  changeMunicipality: 'Change municipality',
   recent: 'Recently viewed',
   start: {
     title: 'Which municipality?',
@@ -38,8 +38,6 @@ export const planningDocuments = {
   approvedOn: 'Approved on {{date}}',
   unknownApprovalDate: 'Approval date not published',
   openPage: 'Open on the Géoportail de l’urbanisme',
-  fileCount_one: '{{count, integer}} file',
-  fileCount_other: '{{count, integer}} files',
   filter: 'Filter the files',
   allCategories: 'All',
   categories: {
@@ -62,7 +60,7 @@ export const planningDocuments = {
   },
   download: {
     title: 'Downloading',
-    message: 'The file will then open without a connection too.',
+    message: 'Once downloaded, the file also opens offline.',
     connecting: 'Connecting…',
     progress: '{{received}} of {{total}}',
     openInBrowser: 'Open in the browser',
@@ -72,7 +70,7 @@ export const planningDocuments = {
     },
     tooLarge: {
       title: 'This file is too large',
-      message: 'It exceeds the {{limit}} that Arpent keeps on this device.',
+      message: 'It does not fit in the cache that Arpent keeps on this device.',
     },
   },
 };

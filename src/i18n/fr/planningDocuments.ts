@@ -37,8 +37,6 @@ export const planningDocuments: Translations['planningDocuments'] = {
   approvedOn: 'Approbation le {{date}}',
   unknownApprovalDate: 'Date d’approbation non publiée',
   openPage: 'Ouvrir sur le Géoportail de l’urbanisme',
-  fileCount_one: '{{count, integer}} fichier',
-  fileCount_other: '{{count, integer}} fichiers',
   filter: 'Filtrer les fichiers',
   allCategories: 'Tout',
   categories: {
@@ -72,7 +70,7 @@ export const planningDocuments: Translations['planningDocuments'] = {
     },
     tooLarge: {
       title: 'Fichier trop volumineux',
-      message: 'Il dépasse les {{limit}} qu’Arpent conserve sur cet appareil.',
+      message: 'Il dépasse la taille du cache d’Arpent sur cet appareil.',
     },
   },
 };

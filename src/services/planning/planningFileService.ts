@@ -46,7 +46,8 @@ export function createPlanningFileService(context: ServiceContext): PlanningFile
     try {
       const options = { signal: controller.signal, onProgress: handleProgress };
       await cacheFiles.downloadFile(url, path, options);
-      return isTooLarge ? 'tooLarge' : 'complete';
+      throwIfCancelled(controller.signal);
+      return 'complete';
     } catch (error) {
       throwIfCancelled(signal);
       if (isTooLarge) return 'tooLarge';
