@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Browser } from 'playwright-core';
 import { createSources } from '../../src/api/createSources';
 import { MissingFileError } from '../../src/domain/errors';
+import type { PdfRenderer } from '../../src/platform/device';
 import { createServices, startServices, type Services } from '../../src/services/createServices';
 import { launchChromium, printPdf } from '../chromium';
 import { createMemoryDevice } from '../fakes/memoryDevice';
@@ -14,9 +15,9 @@ type LiveEnvironment = {
   copyFile(filePath: string, outputDirectory: string): Promise<void>;
 };
 
-async function startLiveEnvironment(browser: Browser): Promise<LiveEnvironment> {
+async function startLiveEnvironment(pdfRenderer: PdfRenderer): Promise<LiveEnvironment> {
   const device = createMemoryDevice({ languageCode: 'fr' });
-  device.pdfRenderer = { renderPdf: (job) => printPdf(browser, job) };
+  device.pdfRenderer = pdfRenderer;
   const baseUrls = resolveBaseUrls(process.env.PROVIDER_PROXY_URL);
   const sources = createSources({ baseUrls, isOnline: device.network.isOnline });
   const services = createServices({ sources, platform: device });
@@ -39,10 +40,17 @@ async function startLiveEnvironment(browser: Browser): Promise<LiveEnvironment> 
 export async function runWithLiveServices(
   task: (environment: LiveEnvironment) => Promise<void>,
 ): Promise<void> {
-  const browser = await launchChromium();
+  let browser: Browser | undefined;
+  const pdfRenderer: PdfRenderer = {
+    async renderPdf(job) {
+      // A CSV export needs no browser.
+      browser ??= await launchChromium();
+      return printPdf(browser, job);
+    },
+  };
   try {
-    await task(await startLiveEnvironment(browser));
+    await task(await startLiveEnvironment(pdfRenderer));
   } finally {
-    await browser.close();
+    await browser?.close();
   }
 }

@@ -1,6 +1,10 @@
 import { DOCUMENTS_USAGE, runDocumentsCommand } from './documents';
+import { EXPORT_USAGE, runExportCommand } from './export';
 
-const COMMANDS = [{ name: 'documents', usage: DOCUMENTS_USAGE, run: runDocumentsCommand }];
+const COMMANDS = [
+  { name: 'documents', usage: DOCUMENTS_USAGE, run: runDocumentsCommand },
+  { name: 'export', usage: EXPORT_USAGE, run: runExportCommand },
+];
 
 function describeError(error: unknown): string {
   if (!(error instanceof Error)) return String(error);

@@ -60,6 +60,7 @@ export const exports = {
   rerun: {
     action: 'Run again',
     title: 'Updating the list',
+    saved: 'New export saved',
     editSearch: 'Edit the search',
     empty: {
       title: 'No results for these filters',

@@ -67,6 +67,7 @@ export const exports: Translations['exports'] = {
   rerun: {
     action: 'Relancer',
     title: 'Mise à jour de la liste',
+    saved: 'Nouvel export enregistré',
     editSearch: 'Modifier la recherche',
     empty: {
       title: 'Aucun résultat pour ces filtres',
