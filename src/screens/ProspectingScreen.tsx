@@ -1,5 +1,159 @@
-import type { ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+import { SearchField } from '../components/common/SearchField';
+import { ExportSheet } from '../components/exports/ExportSheet';
+import { Screen } from '../components/layout/Screen';
+import { CriteriaBar } from '../components/prospecting/CriteriaBar';
+import { ExtentPicker } from '../components/prospecting/ExtentPicker';
+import { FilterSheet } from '../components/prospecting/filters/FilterSheet';
+import { PresetChips } from '../components/prospecting/list/PresetChips';
+import { ResultList } from '../components/prospecting/list/ResultList';
+import { ResultNotes } from '../components/prospecting/list/ResultNotes';
+import { ResultSummary } from '../components/prospecting/list/ResultSummary';
+import { SearchStatus } from '../components/prospecting/list/SearchStatus';
+import { ResultsMap } from '../components/prospecting/map/ResultsMap';
+import { SortSheet } from '../components/prospecting/SortSheet';
+import { Button } from '../components/ui/Button';
+import { IconButton } from '../components/ui/IconButton';
+import { buildQuery } from '../domain/prospecting/criteria';
+import type { ProspectingRow } from '../domain/prospecting/rows';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useLocalization } from '../hooks/useLocalization';
+import { useProspectingSearch } from '../hooks/useProspectingSearch';
+import { useServices } from '../hooks/useServices';
+
+type SheetName = 'extent' | 'filters' | 'sort' | 'export';
 
 export function ProspectingScreen(): ReactNode {
-  return null;
+  const { t } = useLocalization();
+  const criteria = useStore(useServices().stores.prospecting);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const [mapView, setMapView] = useState<{ initialRow: ProspectingRow | null } | null>(null);
+  // Null while the search field is closed.
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const searchText = useDeferredValue(typedText?.trim() ?? '');
+  const query = useMemo(() => buildQuery(criteria), [criteria]);
+  const { state, rows } = useProspectingSearch(query, searchText);
+  const result = state.status === 'ready' ? state : null;
+  const hasRows = query !== null && result !== null && rows.length > 0;
+  const isSearchOpen = typedText !== null;
+  const isTyping = isSearchOpen && isKeyboardVisible;
+
+  const openMap = useCallback((initialRow: ProspectingRow | null) => {
+    Keyboard.dismiss();
+    setMapView({ initialRow });
+  }, []);
+
+  function openSheet(name: SheetName): void {
+    Keyboard.dismiss();
+    setSheetName(name);
+  }
+
+  function closeSheet(): void {
+    setSheetName(null);
+  }
+
+  const searchButton = (hasRows || isSearchOpen) && (
+    <IconButton
+      variant="onDark"
+      icon={isSearchOpen ? 'close' : 'search'}
+      label={t(`prospecting.search.${isSearchOpen ? 'close' : 'open'}`)}
+      onPress={() => setTypedText(isSearchOpen ? null : '')}
+    />
+  );
+
+  const headerContent = isSearchOpen ? (
+    <SearchField
+      autoFocus
+      label={t('prospecting.search.label')}
+      value={typedText}
+      onChangeText={setTypedText}
+    />
+  ) : (
+    <CriteriaBar
+      criteria={criteria}
+      onEditExtent={() => openSheet('extent')}
+      onEditFilters={() => openSheet('filters')}
+    />
+  );
+
+  const listHeader = (
+    <>
+      {!isSearchOpen && <PresetChips criteria={criteria} />}
+      {hasRows && (
+        <ResultSummary
+          query={query}
+          totalCount={result.rows.length}
+          matchCount={rows.length}
+          onEditSort={() => openSheet('sort')}
+          onShowMap={() => openMap(null)}
+        />
+      )}
+      {!isTyping && <ResultNotes criteria={criteria} result={result} />}
+    </>
+  );
+
+  const exportButton = hasRows && (
+    <Button
+      icon="download-outline"
+      label={t('prospecting.export', { count: rows.length })}
+      onPress={() => openSheet('export')}
+    />
+  );
+
+  const overlay = (
+    <>
+      {hasRows && mapView && (
+        <ResultsMap
+          query={query}
+          rows={rows}
+          initialRow={mapView.initialRow}
+          footer={exportButton}
+          onClose={() => setMapView(null)}
+        />
+      )}
+      {sheetName === 'extent' && <ExtentPicker onClose={closeSheet} />}
+      {sheetName === 'filters' && <FilterSheet criteria={criteria} onClose={closeSheet} />}
+      {hasRows && sheetName === 'sort' && <SortSheet query={query} onClose={closeSheet} />}
+      {hasRows && sheetName === 'export' && (
+        <ExportSheet
+          query={query}
+          rows={rows}
+          searchText={searchText}
+          retrievedAt={result.retrievedAt}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('prospecting.title')}
+      subtitle={t('prospecting.subtitle')}
+      headerAction={searchButton}
+      headerContent={headerContent}
+      footer={!isTyping && exportButton}
+      overlay={overlay}
+    >
+      <ResultList
+        dataset={criteria.dataset}
+        rows={rows}
+        header={listHeader}
+        emptyState={
+          <SearchStatus
+            query={query}
+            state={state}
+            searchText={searchText}
+            onEditExtent={() => openSheet('extent')}
+            onEditFilters={() => openSheet('filters')}
+            onCloseSearch={() => setTypedText(null)}
+          />
+        }
+        onRowPress={openMap}
+      />
+    </Screen>
+  );
 }

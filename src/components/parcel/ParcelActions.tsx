@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { findLabelPosition } from '../../domain/geometry';
 import type { Parcel } from '../../domain/parcel';
 import { useCopyCoordinates } from '../../hooks/useCopyCoordinates';
+import { useCriteriaActions } from '../../hooks/useCriteriaActions';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme';
@@ -14,6 +15,13 @@ export function ParcelActions({ parcel }: Props): ReactNode {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const copyCoordinates = useCopyCoordinates();
+  const { setPermitsNearby } = useCriteriaActions();
+
+  function showPermitsNearby(): void {
+    setPermitsNearby(parcel);
+    navigation.navigate('Prospecting');
+  }
+
   return (
     <View style={styles.actions}>
       <Button
@@ -28,6 +36,13 @@ export function ParcelActions({ parcel }: Props): ReactNode {
         label={t('parcel.coordinates')}
         accessibilityLabel={t('parcel.copyCoordinates')}
         onPress={() => copyCoordinates(findLabelPosition(parcel.geometry).point)}
+        style={styles.secondaryAction}
+      />
+      <Button
+        variant="secondary"
+        icon="hammer-outline"
+        label={t('parcel.permitsNearby')}
+        onPress={showPermitsNearby}
         style={styles.secondaryAction}
       />
     </View>

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import type { ProspectingCriteria } from '../../domain/prospecting/criteria';
+import { countActiveFilters } from '../../domain/prospecting/filters';
+import { DATASETS } from '../../domain/prospecting/query';
+import { useCriteriaActions } from '../../hooks/useCriteriaActions';
+import { useLocalization } from '../../hooks/useLocalization';
+import { describeExtent } from '../../i18n/describeProspectingQuery';
+import { colors, radius, sizes, spacing } from '../../theme';
+import { MunicipalityButton } from '../common/MunicipalityButton';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { SegmentedControl } from '../ui/SegmentedControl';
+
+type Props = { criteria: ProspectingCriteria; onEditExtent: () => void; onEditFilters: () => void };
+
+/** The dataset tabs, the extent and the filter button, on the header's gradient. */
+export function CriteriaBar({ criteria, onEditExtent, onEditFilters }: Props): ReactNode {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { setDataset } = useCriteriaActions();
+  const { dataset, extent } = criteria;
+  const activeCount = countActiveFilters(criteria[dataset].filters);
+  const tabs = DATASETS.map((value) => ({
+    value,
+    label: t(`prospectingData.shortDatasets.${value}`),
+  }));
+  return (
+    <>
+      <SegmentedControl variant="onDark" segments={tabs} value={dataset} onChange={setDataset} />
+      <View style={styles.row}>
+        <MunicipalityButton
+          label={extent ? describeExtent(extent, localization) : t('prospecting.extent.choose')}
+          onPress={onEditExtent}
+        />
+        <Pressable
+          role="button"
+          aria-label={
+            activeCount > 0
+              ? t('prospecting.filters.activeButton', { activeCount })
+              : t('prospecting.filters.title')
+          }
+          onPress={() => onEditFilters()}
+          style={({ pressed }) => [styles.filterButton, pressed && styles.pressed]}
+        >
+          <Icon name="options-outline" />
+          {activeCount > 0 && (
+            <View style={styles.badge}>
+              <AppText variant="caption" color="onDark">
+                {activeCount}
+              </AppText>
+            </View>
+          )}
+        </Pressable>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  filterButton: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+  },
+  pressed: { backgroundColor: colors.surfacePressed },
+  badge: {
+    minWidth: 20,
+    alignItems: 'center',
+    padding: 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
+});

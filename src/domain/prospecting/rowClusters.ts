@@ -1,0 +1,88 @@
+import Supercluster from 'supercluster';
+import type { Bounds, LatLon } from '../geo';
+import type { ProspectingRow } from './rows';
+
+/** From this zoom, clusters no longer split. */
+export const MAX_CLUSTER_ZOOM = 19;
+/** With the marker of the previewed row, the map stays under 100 marker views. */
+const MAX_CLUSTER_COUNT = 98;
+/** The radius is in points, on tiles of `extent` points. */
+const CLUSTER_OPTIONS = { radius: 48, extent: 256 };
+
+/** One row, or several that are too close to draw apart. */
+export type RowCluster = {
+  /** Changes with `rowCount` and `point`. */
+  id: string;
+  point: LatLon;
+  rowCount: number;
+  /** Returns the rows in list order. */
+  listRows(): ProspectingRow[];
+};
+
+type RowProperties = { row: ProspectingRow; rowIndex: number };
+type ClusterIndex = Supercluster<RowProperties>;
+
+function toPointFeatures(rows: ProspectingRow[]): Supercluster.PointFeature<RowProperties>[] {
+  return rows.flatMap((row, rowIndex) => {
+    if (!row.position) return [];
+    const { lat, lon } = row.position.point;
+    return {
+      type: 'Feature',
+      properties: { row, rowIndex },
+      geometry: { type: 'Point', coordinates: [lon, lat] },
+    };
+  });
+}
+
+function queryClusters(index: ClusterIndex, bounds: Bounds, zoom: number): RowCluster[] {
+  const { west, south, east, north } = bounds;
+  return index.getClusters([west, south, east, north], zoom).map(({ geometry, properties }) => {
+    const [lon = 0, lat = 0] = geometry.coordinates;
+    const point = { lat, lon };
+    if (!('cluster' in properties)) {
+      return { id: properties.row.id, point, rowCount: 1, listRows: () => [properties.row] };
+    }
+    return {
+      id: `${properties.point_count}@${lat},${lon}`,
+      point,
+      rowCount: properties.point_count,
+      listRows: () =>
+        index
+          .getLeaves(properties.cluster_id, Infinity)
+          .sort((first, second) => first.properties.rowIndex - second.properties.rowIndex)
+          .map((leaf) => leaf.properties.row),
+    };
+  });
+}
+
+/**
+ * Returns a function that lists the clusters of a view. Each zoom level is indexed on first use:
+ * without a JIT, indexing 5,000 rows for every level at once blocks for about 200 ms.
+ */
+export function createRowClusterer(
+  rows: ProspectingRow[],
+): (bounds: Bounds, zoom: number) => RowCluster[] {
+  const features = toPointFeatures(rows);
+  const indexesByLevel = new Map<number, ClusterIndex>();
+
+  function getIndex(level: number): ClusterIndex {
+    const options = { ...CLUSTER_OPTIONS, minZoom: level, maxZoom: level };
+    const index =
+      indexesByLevel.get(level) ?? new Supercluster<RowProperties>(options).load(features);
+    indexesByLevel.set(level, index);
+    return index;
+  }
+
+  return function listClusters(bounds, zoom): RowCluster[] {
+    const level = Math.max(0, Math.min(Math.floor(zoom), MAX_CLUSTER_ZOOM));
+    const clusters = queryClusters(getIndex(level), bounds, level);
+    return clusters.length > MAX_CLUSTER_COUNT ? listClusters(bounds, level - 1) : clusters;
+  };
+}
+
+/** Returns the rows that share the position of `row`, such as the flats of one building. */
+export function listRowsAtSamePoint(rows: ProspectingRow[], row: ProspectingRow): ProspectingRow[] {
+  if (!row.position) return [row];
+  const { lat, lon } = row.position.point;
+  return rows.filter(({ position }) => position?.point.lat === lat && position.point.lon === lon);
+}
