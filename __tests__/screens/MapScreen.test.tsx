@@ -1,21 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 import { createMemoryDevice } from '../../dev/fakes/memoryDevice';
-import { getBoundsCenter, getPointBounds } from '../../src/domain/bounds';
+import { findRoadPoint } from '../../dev/fixtures/findRoadPoint';
+import { getBoundsCenter } from '../../src/domain/bounds';
 import { parseCoordinates } from '../../src/domain/coordinates';
 import { isPointInGeometry } from '../../src/domain/geometry';
 import { getMapProps, panMapTo, press, renderApp, selectPlot, tapMap } from '../support/renderApp';
 import { fixture, samplePlot } from '../support/testEnvironment';
 
-function isOnRoad(point) {
-  const nearbyPlots = fixture.findPlots(getPointBounds(point));
-  return nearbyPlots.every(({ parcel }) => !isPointInGeometry(point, parcel.geometry));
-}
-
 describe('a tap', () => {
   it('says that a road has no parcel', async () => {
-    const roadPoint = fixture.plots
-      .flatMap((plot) => plot.addresses.map(({ point }) => point))
-      .find(isOnRoad);
+    const roadPoint = findRoadPoint(fixture);
     await renderApp();
     await panMapTo(roadPoint);
 

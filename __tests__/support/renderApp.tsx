@@ -39,10 +39,10 @@ export function getMapProps(): MapViewProps {
   return screen.getByTestId('map').props.mapProps();
 }
 
-/** Waits for the control, presses it, and lets the promises that it starts settle. */
+/** Waits for the control, presses its topmost match, and lets the promises that it starts settle. */
 export async function press(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  const controls = await screen.findAllByRole(role, { name });
+  await act(async () => fireEvent.press(controls.at(-1)));
 }
 
 export async function typeText(label: string | RegExp, text: string) {

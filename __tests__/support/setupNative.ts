@@ -1,5 +1,5 @@
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
@@ -28,5 +28,8 @@ timeoutManager.setTimeoutProvider({
   setInterval,
   clearInterval,
 });
+
+// A query can settle between two steps of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 configure({ asyncUtilTimeout: 20_000 });

@@ -1,4 +1,5 @@
 import type { UrbanRuleSource } from '../../src/api/urbanRuleSource';
+import { NEIGHBOR_MUNICIPALITIES } from '../fixtures/municipalities';
 import {
   createEasements,
   createPreemptionAreas,
@@ -17,7 +18,10 @@ export function createFakeUrbanRuleSource(context: FakeContext): UrbanRuleSource
       simulateRequest(
         context,
         'urbanPlan',
-        { getRecords: () => inseeCode !== context.fixture.municipality.inseeCode, empty: false },
+        {
+          getRecords: () => inseeCode === NEIGHBOR_MUNICIPALITIES.samePostcode.inseeCode,
+          empty: false,
+        },
         signal,
       ),
     listPlans: () => simulateList(() => createUrbanPlans(context.fixture)),

@@ -12,6 +12,10 @@ const MAX_PHONE_WIDTH = 500;
 async function startApp(): Promise<void> {
   // BottomSheetTextInput calls this method, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // Unlike a phone, a browser scrolls clipped views to reach a field in a sheet that is opening.
+  HTMLInputElement.prototype.focus = function focusWithoutScrolling() {
+    HTMLElement.prototype.focus.call(this, { preventScroll: true });
+  };
 
   const { sources, platform, handle } = await createPreview(
     new URLSearchParams(window.location.search),

@@ -3,6 +3,7 @@ import type { UrbanPlan, UrbanRule, UrbanRuleFeature } from '../domain/urbanRule
 import { parseMultiPolygon } from './parseGeometry';
 import { optionalTextSchema } from './parseReply';
 import { planTextSchema } from './planText';
+import { parseDateSuffix } from './planningFileName';
 import { buildPlanPageUrl, resolveRegulationLink } from './regulationLink';
 import { formatToponym } from './toponym';
 import type { WfsLayer } from './wfsClient';
@@ -23,12 +24,6 @@ const planSchema = z.object({
   grid_title: planTextSchema,
 });
 
-/** A plan's name holds its approval date: `01004_PLU_20260107`, sometimes followed by `_A`. */
-function parseApprovalDate(planName: string | null): string | null {
-  const dateParts = /_(\d{4})(\d{2})(\d{2})(?:_|$)/.exec(planName ?? '')?.slice(1);
-  return z.iso.date().safeParse(dateParts?.join('-')).data ?? null;
-}
-
 export function createPlanLayer(baseUrl: string): WfsLayer<UrbanPlan> {
   return {
     source: 'urbanPlan',
@@ -41,7 +36,7 @@ export function createPlanLayer(baseUrl: string): WfsLayer<UrbanPlan> {
         id: properties.gpu_doc_id,
         typeCode: properties.du_type,
         territory: properties.grid_title && formatToponym(properties.grid_title),
-        approvalDate: parseApprovalDate(properties.name),
+        approvalDate: parseDateSuffix(properties.name ?? ''),
         url: buildPlanPageUrl(baseUrl, properties.gpu_doc_id),
       };
     },

@@ -16,7 +16,7 @@ const TOOLTIPS: Record<HelpTopic, { icon: IconName; position: BannerPosition }> 
   menu: { icon: 'menu', position: { bottom: '6%' } },
   search: { icon: 'search', position: { top: '42%' } },
   settings: { icon: 'settings-outline', position: { bottom: '6%' } },
-  layers: { icon: 'layers-outline', position: { top: '9%' } },
+  layers: { icon: 'layers-outline', position: { top: '16%' } },
   draw: { icon: 'pencil', position: { bottom: '27%' } },
   locate: { icon: 'locate-outline', position: { top: '18%' } },
 };

@@ -7,8 +7,8 @@ import { useTransientState } from '../hooks/useTransientState';
 import { ToastContext, type ShowToast, type ToastTone } from './contexts';
 
 const TOAST_DURATION_MS = 3500;
-/** Clears the footer of a screen. */
-const BOTTOM_OFFSET = 92;
+/** Clears the footer of a screen, the map's controls and the drawing toolbar. */
+const BOTTOM_OFFSET = 140;
 
 const TOAST_ICONS: Record<ToastTone, Pick<BannerProps, 'icon' | 'iconColor'>> = {
   success: { icon: 'checkmark-circle', iconColor: 'mint' },

@@ -25,6 +25,9 @@ export const colors = {
   success: '#047857',
   information: '#1d4ed8',
   error: '#b91c1c',
+  warningTint: '#fef3dc',
+  informationTint: '#e7eefe',
+  errorTint: '#fdeaea',
 
   onDark: '#ffffff',
   onDarkMuted: '#dbe7ee',
@@ -33,7 +36,7 @@ export const colors = {
   onDarkSurfacePressed: 'rgba(255, 255, 255, 0.24)',
   onDarkBorder: 'rgba(255, 255, 255, 0.2)',
   /** Panels and labels that float over the map. */
-  darkPanel: 'rgba(12, 24, 41, 0.9)',
+  darkPanel: 'rgba(12, 24, 41, 0.95)',
   darkLabel: 'rgba(12, 24, 41, 0.7)',
   backdrop: 'rgba(12, 24, 41, 0.5)',
   transparent: 'rgba(0, 0, 0, 0)',

@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Municipality } from '../../domain/municipality';
@@ -6,7 +6,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useSelectedMunicipality } from '../../hooks/useSelectedMunicipality';
 import { useServices } from '../../hooks/useServices';
-import { getMunicipalitiesQuery } from '../../services/search/searchQueries';
+import { getMunicipalitiesQuery, keepPreviousMatches } from '../../services/search/searchQueries';
 import { Sheet } from '../layout/Sheet';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
@@ -36,7 +36,7 @@ export function MunicipalityPicker({ title, onSelect, onClose, children }: Props
   const query = useQuery({
     ...getMunicipalitiesQuery(services, searchText),
     enabled: searchText !== '',
-    placeholderData: keepPreviousData,
+    placeholderData: keepPreviousMatches,
   });
 
   function renderRow(municipality: Municipality): ReactNode {

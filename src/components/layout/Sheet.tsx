@@ -10,6 +10,8 @@ import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
 const FADE_DURATION_MS = 160;
+/** The sheet follows only vertical drags, and leaves horizontal ones to sliders and chip rows. */
+const DRAG_THRESHOLDS: [number, number] = [-10, 10];
 
 type Props = {
   title: string;
@@ -57,6 +59,8 @@ export function Sheet({
         snapPoints={snapPoints}
         enableDynamicSizing={!snapPoints}
         enablePanDownToClose
+        activeOffsetY={DRAG_THRESHOLDS}
+        failOffsetX={DRAG_THRESHOLDS}
         keyboardBlurBehavior="restore"
         topInset={insets.top + spacing.sm}
         onClose={onClose}

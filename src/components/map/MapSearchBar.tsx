@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  field: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: 14 },
+  field: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingRight: 14 },
   pressed: { opacity: 0.6 },
-  placeholder: { flex: 1 },
+  placeholder: { flex: 1, fontSize: 14 },
 });

@@ -13,34 +13,28 @@ const MAX_BAR_WIDTH = 110;
 
 export function ScaleBar(): ReactNode {
   const { formatQuantity, lengthUnit } = useLocalization();
-  const { visibleBounds, viewportSize, activeBaseMap } = useStore(useServices().stores.map);
-  const metersPerPoint = getBoundsSize(visibleBounds).widthM / viewportSize.width;
+  const metersPerPoint = useStore(
+    useServices().stores.map,
+    ({ visibleBounds, viewportSize }) => getBoundsSize(visibleBounds).widthM / viewportSize.width,
+  );
   const { lengthM, value, unit } = chooseScaleBarLength(MAX_BAR_WIDTH * metersPerPoint, lengthUnit);
-  const isMapDark = activeBaseMap === 'satellite';
-  const color = isMapDark ? 'onDark' : 'navy';
-  const outlineColor = isMapDark ? colors.navy : colors.surface;
-
   return (
-    <View>
-      <AppText
-        variant="caption"
-        color={color}
-        style={[styles.label, { textShadowColor: outlineColor }]}
-      >
+    <View style={styles.label}>
+      <AppText variant="caption" color="onDark">
         {formatQuantity(value, UNITS[unit].symbol)}
       </AppText>
-      <View
-        style={[
-          styles.bar,
-          { width: lengthM / metersPerPoint, backgroundColor: colors[color] },
-          { boxShadow: `0 0 2px ${outlineColor}` },
-        ]}
-      />
+      <View style={[styles.bar, { width: lengthM / metersPerPoint }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { textShadowOffset: { width: 0, height: 0 }, textShadowRadius: 3 },
-  bar: { height: 3, borderRadius: radius.round },
+  label: {
+    paddingHorizontal: 6,
+    paddingTop: 1,
+    paddingBottom: 5,
+    borderRadius: radius.tag,
+    backgroundColor: colors.darkLabel,
+  },
+  bar: { height: 3, borderRadius: radius.round, backgroundColor: colors.onDark },
 });

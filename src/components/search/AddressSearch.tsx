@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { formatCoordinates, parseCoordinates } from '../../domain/coordinates';
@@ -9,7 +9,10 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useReferenceSearch } from '../../hooks/useReferenceSearch';
 import { useReturnToMap } from '../../hooks/useReturnToMap';
 import { useServices } from '../../hooks/useServices';
-import { getAddressSuggestionsQuery } from '../../services/search/searchQueries';
+import {
+  getAddressSuggestionsQuery,
+  keepPreviousMatches,
+} from '../../services/search/searchQueries';
 import { colors } from '../../theme';
 import { SearchField } from '../common/SearchField';
 import { RowGroup } from '../ui/Card';
@@ -36,7 +39,7 @@ export function AddressSearch(): ReactNode {
   const query = useQuery({
     ...getAddressSuggestionsQuery(services, searchText),
     enabled: isOnline && isAddressText(searchText),
-    placeholderData: keepPreviousData,
+    placeholderData: keepPreviousMatches,
   });
   const reference = parseParcelReference(text);
   const point = parseCoordinates(text);
@@ -77,7 +80,10 @@ export function AddressSearch(): ReactNode {
           />
         </RowGroup>
       )}
-      <ReferenceOutcome search={referenceSearch} />
+      <ReferenceOutcome
+        search={referenceSearch}
+        onAcceptSuggestion={(suggestion) => setText(formatFullReference(suggestion))}
+      />
       {point && (
         <RowGroup>
           <ListRow

@@ -8,6 +8,7 @@ import { spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { FieldError } from '../ui/FieldError';
 import { TextField, type TextFieldProps } from '../ui/TextField';
 
 /** The decimal pad of iOS has no minus sign. */
@@ -45,7 +46,7 @@ export function CoordinatesForm(): ReactNode {
       placeholder: t(`search.coords.${axis}.placeholder`),
       keyboardType: KEYBOARD_TYPE,
       value: texts[axis],
-      error: getError(axis),
+      isInvalid: getError(axis) !== undefined,
       onChangeText: (text) => handleChangeText(axis, text),
       onFocus: () => setFocusedAxis(axis),
       onBlur: () => setFocusedAxis(null),
@@ -55,7 +56,8 @@ export function CoordinatesForm(): ReactNode {
 
   const lat = parseDegrees(texts.lat, 'lat');
   const lon = parseDegrees(texts.lon, 'lon');
-  const isValid = lat !== null && lon !== null && !getError('lat') && !getError('lon');
+  const error = getError('lat') ?? getError('lon');
+  const isValid = lat !== null && lon !== null && error === undefined;
 
   function handleSubmit(): void {
     if (isValid) returnToMap(search.openCoordinates({ lat, lon }));
@@ -77,6 +79,7 @@ export function CoordinatesForm(): ReactNode {
           onSubmitEditing={handleSubmit}
         />
       </View>
+      {error !== undefined && <FieldError message={error} />}
       <AppText variant="secondary" color="textMuted">
         {t('search.coords.hint')}
       </AppText>

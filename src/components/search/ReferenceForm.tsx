@@ -124,7 +124,7 @@ export function ReferenceForm({ onLookUpCode, ref }: Props): ReactNode {
           onPress={handleSubmit}
         />
       </Card>
-      <ReferenceOutcome search={search} />
+      <ReferenceOutcome search={search} onAcceptSuggestion={setFields} />
     </>
   );
 }

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { getParcelArea, type Parcel } from '../../domain/parcel';
-import { formatFullReference, stripLeadingZeros } from '../../domain/parcelReference';
+import {
+  formatFullReference,
+  stripLeadingZeros,
+  type ParcelReference,
+} from '../../domain/parcelReference';
 import { joinDetails } from '../../domain/text';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { ReferenceSearch } from '../../hooks/useReferenceSearch';
@@ -38,10 +42,10 @@ function ParcelChooser({ parcels }: { parcels: Parcel[] }): ReactNode {
   );
 }
 
-type Props = { search: ReferenceSearch };
+type Props = { search: ReferenceSearch; onAcceptSuggestion: (reference: ParcelReference) => void };
 
 /** What a reference search shows when it does not open a parcel. */
-export function ReferenceOutcome({ search }: Props): ReactNode {
+export function ReferenceOutcome({ search, onAcceptSuggestion }: Props): ReactNode {
   const { t } = useLocalization();
   const { result, failure } = search;
   // The screen itself shows the offline notice.
@@ -66,7 +70,10 @@ export function ReferenceOutcome({ search }: Props): ReactNode {
           label={t('search.reference.trySection', {
             section: stripLeadingZeros(suggestion.section),
           })}
-          onPress={() => search.run(suggestion)}
+          onPress={() => {
+            onAcceptSuggestion(suggestion);
+            search.run(suggestion);
+          }}
         />
       )}
     </>

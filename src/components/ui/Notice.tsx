@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { applyOpacity, colors, radius, spacing } from '../../theme';
+import { colors, radius, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TextButton, type TextButtonProps } from './TextButton';
@@ -18,7 +18,7 @@ const ICONS: Record<Tone, IconName> = {
 /** A tinted message inside the content of a screen or a sheet. */
 export function Notice({ tone = 'information', title, message, action }: Props): ReactNode {
   return (
-    <View style={[styles.notice, { backgroundColor: applyOpacity(colors[tone], 0.07) }]}>
+    <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={ICONS[tone]} color={tone} />
       <View aria-live="polite" style={styles.texts}>
         {title !== undefined && <AppText variant="control">{title}</AppText>}

@@ -23,3 +23,8 @@ export function getMunicipalitiesQuery(
     queryFn: () => sources.municipalities.searchMunicipalities(text),
   };
 }
+
+/** A `placeholderData` that shows the last matches while the next load, but never "no match". */
+export function keepPreviousMatches<Match>(matches: Match[] | undefined): Match[] | undefined {
+  return matches?.length ? matches : undefined;
+}
