@@ -89,8 +89,11 @@ function formatCell(cell: CsvCell, dialect: Dialect): string {
   }
 }
 
-function quoteField(field: string): string {
-  return QUOTED_CHARACTER_REGEX.test(field) ? `"${field.replaceAll('"', '""')}"` : field;
+function encodeField(cell: CsvCell, dialect: Dialect): string {
+  const field = formatCell(cell, dialect);
+  // Some importers read every quoted field as text, so a decimal comma is not quoted.
+  const needsQuotes = QUOTED_CHARACTER_REGEX.test(field) && getCellNumber(cell) === null;
+  return needsQuotes ? `"${field.replaceAll('"', '""')}"` : field;
 }
 
 /** Returns RFC 4180 records in UTF-8 with a byte order mark. `records[0]` is the header row. */
@@ -103,7 +106,7 @@ export async function encodeCsv(
   const delimiter = dialect.usesFrenchNotation ? ';' : ',';
   const lines = await mapInTimeSlices(
     records,
-    (cells) => cells.map((cell) => quoteField(formatCell(cell, dialect))).join(delimiter),
+    (cells) => cells.map((cell) => encodeField(cell, dialect)).join(delimiter),
     signal,
   );
   return new TextEncoder().encode(`${BYTE_ORDER_MARK}${lines.join('\r\n')}\r\n`);

@@ -2,60 +2,48 @@ import { getCellNumber } from '../domain/csv';
 import { ENERGY_CLASSES } from '../domain/diagnostic';
 import type { ExportRecord } from '../domain/exports/exportRecord';
 import type { ExportedList } from '../domain/exports/exportRequest';
-import type { Dataset } from '../domain/prospecting/query';
 import { mapInTimeSlices } from '../domain/scheduling';
+import { joinDetails } from '../domain/text';
 import { describeComparison, describeExportFilters } from '../i18n/describeExport';
 import { describeExtentInDetail } from '../i18n/describeProspectingQuery';
-import { describeAddressPrecision, describeRowCount } from '../i18n/describeProspectingRows';
+import { describeRowCount } from '../i18n/describeProspectingRows';
 import type { ColumnKey } from '../i18n/exportColumns';
 import type { ExportRow, ExportTable } from '../i18n/exportTable';
 import type { Localization } from '../i18n/localization';
 import { energyClassColors } from '../theme';
 import type { Table } from './blocks/table';
 import type { Cell } from './blocks/tableRow';
+import { getContentWidth } from './pageGeometry';
 import type { PageHeader } from './pageHeader';
 import type { PdfContent } from './renderPages';
 
-/** The columns that fit a page, with their relative widths. */
-const COLUMN_WEIGHTS: Record<Dataset, Partial<Record<ColumnKey, number>>> = {
-  parcels: {
-    address: 62,
-    municipality: 42,
-    precision: 41,
-    parcelId: 35,
-    area: 21,
-    areaOrigin: 22,
-    builtRatio: 15,
-    unbuiltArea: 21,
-    zoneCode: 19,
-    isNew: 19,
-  },
-  diagnostics: {
-    address: 55,
-    municipality: 36,
-    precision: 27,
-    energyClass: 17,
-    diagnosticDate: 21,
-    buildingType: 24,
-    livingArea: 20,
-    consumption: 29,
-    constructionPeriod: 25,
-    diagnosticNumber: 30,
-    isNew: 20,
-  },
-  permits: {
-    address: 50,
-    municipality: 27,
-    precision: 27,
-    permitNumber: 37,
-    permitDate: 27,
-    permitStatus: 24,
-    dwellingCount: 23,
-    floorArea: 20,
-    applicant: 32,
-    citedParcels: 22,
-    isNew: 20,
-  },
+/** The columns that fit a page. The address takes the remaining width. */
+const COLUMN_WIDTHS_MM: Partial<Record<ColumnKey, number>> = {
+  postcode: 19,
+  municipality: 30,
+
+  parcelId: 38,
+  area: 26,
+  areaOrigin: 26,
+  builtRatio: 18,
+  unbuiltArea: 26,
+  zoneCode: 24,
+
+  energyClass: 17,
+  diagnosticDate: 24,
+  buildingType: 26,
+  livingArea: 26,
+  consumption: 29,
+  constructionPeriod: 25,
+  diagnosticNumber: 31,
+
+  permitNumber: 39,
+  permitDate: 27,
+  permitStatus: 25,
+  dwellingCount: 22,
+  floorArea: 26,
+  applicant: 35,
+  citedParcels: 25,
 };
 
 const LAND_AREA_KEYS: ColumnKey[] = ['area', 'unbuiltArea'];
@@ -66,12 +54,37 @@ type PrintedList = ExportedList & Pick<ExportRecord, 'comparison'> & { table: Ex
 type PrintedColumn = Table['columns'][number] & { key: ColumnKey; index: number };
 
 function listPrintedColumns({ query, table }: PrintedList): PrintedColumn[] {
-  return table.columns.flatMap(({ key, title, isNumeric }, index): PrintedColumn[] => {
-    const weight = COLUMN_WEIGHTS[query.dataset][key];
-    if (weight === undefined) return [];
+  // The header names a municipality, whose rows can differ only by postcode.
+  const omittedKey = query.extent.kind === 'municipality' ? 'municipality' : 'postcode';
+  const columns = table.columns
+    .map((column, index) => ({ ...column, index }))
+    .filter(({ key }) => key === 'address' || (key in COLUMN_WIDTHS_MM && key !== omittedKey));
+  let addressWidthMm = getContentWidth('landscape');
+  for (const { key } of columns) addressWidthMm -= COLUMN_WIDTHS_MM[key] ?? 0;
+
+  return columns.map(({ key, index, title, isNumeric }) => {
+    const weight = COLUMN_WIDTHS_MM[key] ?? addressWidthMm;
     const textAlign = key === 'energyClass' ? 'center' : undefined;
-    return [{ key, index, title, weight, align: isNumeric ? 'right' : textAlign }];
+    return { key, index, title, weight, align: isNumeric ? 'right' : textAlign };
   });
+}
+
+/** Adds a neighbour's distance, and a mark for a new row that survives monochrome printing. */
+function buildAddressCell(
+  text: string,
+  { address, isNew }: ExportRow,
+  { t, formatDistance }: Localization,
+): Cell {
+  const line =
+    address.precision === 'nearby'
+      ? t('exports.pdf.nearbyAddress', {
+          address: text,
+          distance: formatDistance(address.distanceM),
+        })
+      : text;
+  return isNew
+    ? { text: joinDetails([t('exports.comparison.newRow'), line]), isStrong: true }
+    : line;
 }
 
 function buildCell(
@@ -80,10 +93,7 @@ function buildCell(
   localization: Localization,
 ): Cell {
   const text = row.texts[index] ?? '';
-  if (key === 'municipality') return `${row.address.postcode} ${text}`;
-  if (key === 'precision' && row.address.precision === 'nearby') {
-    return describeAddressPrecision(row.address, localization);
-  }
+  if (key === 'address') return buildAddressCell(text, row, localization);
   if (key === 'energyClass') {
     const energyClass = ENERGY_CLASSES.find((candidate) => candidate === text);
     return { text, isStrong: true, colors: energyClass && energyClassColors[energyClass] };

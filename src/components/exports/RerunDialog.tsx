@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { updateListSettings } from '../../domain/prospecting/criteria';
 import type { ProspectingQuery } from '../../domain/prospecting/query';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
 import { describeUnsavedOutcome, getExportName } from '../../i18n/describeExport';
@@ -12,6 +13,8 @@ import { Dialog } from '../ui/Dialog';
 import { ExportProgressBar } from './ExportProgressBar';
 import type { ExportRerun } from './useRerunExport';
 
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 type Props = { rerun: ExportRerun };
 
 /** The progress of "Run again", or the reason why it saved nothing. */
@@ -21,6 +24,8 @@ export function RerunDialog({ rerun }: Props): ReactNode {
   const { t } = localization;
   const { stores } = useServices();
   const navigation = useAppNavigation();
+  // Cancel can appear under the finger, where it would receive the second tap of a double tap.
+  const canCancel = useDebouncedValue(state.status === 'running', DOUBLE_TAP_INTERVAL_MS);
   const editAction = useAsyncAction(async ({ dataset, extent, ...settings }: ProspectingQuery) => {
     dismissRerun();
     await stores.prospecting.update((criteria) =>
@@ -37,7 +42,14 @@ export function RerunDialog({ rerun }: Props): ReactNode {
         icon="refresh"
         title={t('exports.rerun.title')}
         message={getExportName(record.query, localization)}
-        actions={[{ label: t('common.cancel'), variant: 'secondary', onPress: dismissRerun }]}
+        actions={[
+          {
+            label: t('common.cancel'),
+            variant: 'secondary',
+            disabled: !canCancel,
+            onPress: dismissRerun,
+          },
+        ]}
         onDismiss={dismissRerun}
       >
         <ExportProgressBar progress={state.progress} />

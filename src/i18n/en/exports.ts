@@ -82,7 +82,7 @@ export const exports = {
         'This area has no published U, AU, A or N zones. Remove the zone filter to list its parcels.',
     },
   },
-  pdf: { count: 'Results', sort: 'Order' },
+  pdf: { count: 'Results', sort: 'Order', nearbyAddress: '{{address}} ({{distance}} away)' },
   booleans: { yes: 'Yes', no: 'No' },
   areaOrigins: { registered: 'Registered', measured: 'Measured' },
   positionPrecisions: { exact: 'Exact', approximate: 'Approximate' },

@@ -89,7 +89,7 @@ export const exports: Translations['exports'] = {
         'Aucune zone U, AU, A ou N n’est publiée pour ce secteur. Retirez le filtre de zone pour lister ses parcelles.',
     },
   },
-  pdf: { count: 'Résultats', sort: 'Tri' },
+  pdf: { count: 'Résultats', sort: 'Tri', nearbyAddress: '{{address}} (à {{distance}})' },
   booleans: { yes: 'Oui', no: 'Non' },
   areaOrigins: { registered: 'Contenance', measured: 'Mesurée' },
   positionPrecisions: { exact: 'Exacte', approximate: 'Approximative' },

@@ -3,6 +3,7 @@ import { throwIfCancelled } from '../../domain/errors';
 import type { ExportRecord } from '../../domain/exports/exportRecord';
 import type { ExportOptions, ExportRequest, ExportStep } from '../../domain/exports/exportRequest';
 import { encodePreviewTable } from '../../domain/exports/previewTable';
+import { yieldToEventLoop } from '../../domain/scheduling';
 import { listFileNameParts } from '../../i18n/describeExport';
 import { buildExportTable } from '../../i18n/exportTable';
 import { composeProspectingList } from '../../pdf/prospectingList';
@@ -24,12 +25,13 @@ export async function produceExport(
   const localization = getLocalization(context);
   const steps = includesPdf ? PDF_STEPS : CSV_STEPS;
 
-  function beginStep(step: ExportStep): void {
-    throwIfCancelled(signal);
+  async function beginStep(step: ExportStep): Promise<void> {
     onProgress?.({ phase: 'export', step, ratio: (steps.indexOf(step) + 1) / (steps.length + 1) });
+    await yieldToEventLoop();
+    throwIfCancelled(signal);
   }
 
-  beginStep('rows');
+  await beginStep('rows');
   const table = await buildExportTable(request, localization, signal);
   const csv = await encodeCsv(
     [table.columns.map(({ title }) => title), ...table.rows.map(({ cells }) => cells)],
@@ -43,15 +45,15 @@ export async function produceExport(
 
   let pdf: Uint8Array | null = null;
   if (includesPdf) {
-    beginStep('layout');
+    await beginStep('layout');
     const list = { ...request, table, comparison };
     const content = await composeProspectingList(list, localization, signal);
     const html = await renderPages(content, localization, signal);
-    beginStep('printing');
+    await beginStep('printing');
     pdf = await context.printQueue.printPdf({ html, orientation: content.orientation }, signal);
   }
 
-  beginStep('saving');
+  await beginStep('saving');
   const now = new Date();
   const rowCount = table.rows.length;
   return repository.saveExport(

@@ -1,0 +1,103 @@
+import { act, screen } from '@testing-library/react-native';
+import type { ExportRequest } from '../../src/domain/exports/exportRequest';
+import { buildExportRequest, listFilePaths, QUERIES } from '../support/exports';
+import { openMenuEntry, press, renderApp } from '../support/renderApp';
+import { startTestServices } from '../support/testEnvironment';
+
+const EXPORT_NAME = 'Diagnostics · Valmery (10510)';
+const EXPORT_ROW = /Class G/;
+
+/** The export lacks the two newest diagnostics of its query. */
+async function saveEarlierExport(overrides: Partial<ExportRequest> = {}) {
+  const { services, device } = await startTestServices();
+  const request = await buildExportRequest(services, { query: QUERIES.diagnostics, ...overrides });
+  const record = await services.exports.createExport({ ...request, rows: request.rows.slice(2) });
+  return { device, record };
+}
+
+async function openSavedExports(options: Parameters<typeof renderApp>[0]) {
+  await renderApp(options);
+  await openMenuEntry(/Saved exports/);
+}
+
+it('previews an export offline, mounting only the visible rows', async () => {
+  const { device, record } = await saveEarlierExport();
+  device.setOnline(false);
+  await openSavedExports({ device });
+
+  await press(EXPORT_ROW);
+
+  expect((await screen.findAllByText('ADEME')).length).toBeLessThan(record.rowCount / 2);
+});
+
+it('shares the CSV from the list', async () => {
+  const { device, record } = await saveEarlierExport();
+  await openSavedExports({ device });
+
+  await press(`Share ${EXPORT_NAME}`);
+
+  expect(device.log.sharedFiles).toEqual([
+    { uri: device.documentFiles.getUri(record.filePath), mimeType: 'text/csv' },
+  ]);
+});
+
+it('saves the PDF list from its viewer', async () => {
+  const { device } = await saveEarlierExport({ includesPdf: true });
+  await openSavedExports({ device });
+
+  await press(EXPORT_ROW);
+  await press('PDF list');
+  await press('Save');
+
+  expect(device.log.savedFiles).toEqual([
+    { uri: expect.stringMatching(/\.pdf$/), mimeType: 'application/pdf' },
+  ]);
+});
+
+it('deletes an export and its files without swiping, after a confirmation', async () => {
+  const { device } = await saveEarlierExport({ includesPdf: true });
+  await openSavedExports({ device });
+
+  await press('Delete exports');
+  await press(`Delete ${EXPORT_NAME}`);
+  await press('Delete');
+
+  expect(await screen.findByText('No exports yet')).toBeVisible();
+  expect(listFilePaths(device)).toEqual([]);
+});
+
+it('counts and marks the new rows after Run again', async () => {
+  await openSavedExports(await saveEarlierExport());
+
+  await press(EXPORT_ROW);
+  await press('Run again');
+  await press('Show');
+
+  expect(screen.getByText(/^2 new rows since/)).toBeVisible();
+  expect(await screen.findAllByText('ADEME')).toHaveLength(2);
+});
+
+it('says that a file is missing, and offers to run the export again', async () => {
+  const { device, record } = await saveEarlierExport();
+  await device.documentFiles.deleteFile(record.filePath);
+  await openSavedExports({ device });
+  expect(await screen.findByText('File missing from this device')).toBeVisible();
+
+  await press(`Run again: ${EXPORT_NAME}`);
+
+  expect(await screen.findByRole('button', { name: 'Share' })).toBeVisible();
+});
+
+it('requires a connection to run again, and succeeds on Retry', async () => {
+  const { device } = await saveEarlierExport();
+  device.setOnline(false);
+  await openSavedExports({ device });
+  await press(EXPORT_ROW);
+  await press('Run again');
+  expect(await screen.findByRole('heading', { name: 'Connection required' })).toBeVisible();
+
+  await act(async () => device.setOnline(true));
+  await press('Retry');
+
+  expect(await screen.findByText(/^2 new rows since/)).toBeVisible();
+});
