@@ -55,13 +55,14 @@ export function describeRowSummary(row: ProspectingRow, localization: Localizati
       ]);
     }
     case 'permits': {
-      const { kind, dwellingCount } = row.permit;
+      const { kind, dwellingCount, premisesUse } = row.permit;
       const floorAreaM2 = getFloorArea(row.permit);
-      return joinDetails([
-        t(`prospectingData.permitKinds.${kind}`),
+      const project = joinDetails([
         dwellingCount ? t('prospectingData.dwellingCount', { count: dwellingCount }) : null,
+        premisesUse && t(`prospectingData.premisesUses.${premisesUse}`),
         floorAreaM2 ? formatSquareMeters(floorAreaM2) : null,
       ]);
+      return project || t(`prospectingData.permitKinds.${kind}`);
     }
   }
 }

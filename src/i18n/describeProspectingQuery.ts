@@ -60,11 +60,13 @@ function describeDateRange(range: DateRange, { t, formatDate }: Localization): s
 
 function describeBuiltRatio(
   maxBuiltRatio: number | undefined,
-  { t, formatPercent }: Localization,
+  { t, formatNumber }: Localization,
 ): string | null {
   if (maxBuiltRatio === undefined) return null;
   if (maxBuiltRatio === 0) return t('prospectingData.filters.unbuilt');
-  return t('prospectingData.filters.maxBuiltRatio', { ratio: formatPercent(maxBuiltRatio) });
+  const perMille = Math.round(maxBuiltRatio * 1000);
+  const percent = formatNumber(perMille / 10, perMille % 10 === 0 ? 0 : 1);
+  return t('prospectingData.filters.maxBuiltRatio', { percent });
 }
 
 /** Returns one line, such as "Classes F, G · House · This quarter", or "No filter". */

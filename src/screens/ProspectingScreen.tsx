@@ -1,7 +1,6 @@
 import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
-import { SearchField } from '../components/common/SearchField';
 import { ExportSheet } from '../components/exports/ExportSheet';
 import { Screen } from '../components/layout/Screen';
 import { CriteriaBar } from '../components/prospecting/CriteriaBar';
@@ -13,6 +12,7 @@ import { ResultNotes } from '../components/prospecting/list/ResultNotes';
 import { ResultSummary } from '../components/prospecting/list/ResultSummary';
 import { SearchStatus } from '../components/prospecting/list/SearchStatus';
 import { ResultsMap } from '../components/prospecting/map/ResultsMap';
+import { ResultSearchField } from '../components/prospecting/ResultSearchField';
 import { SortSheet } from '../components/prospecting/SortSheet';
 import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
@@ -23,14 +23,14 @@ import { useLocalization } from '../hooks/useLocalization';
 import { useProspectingSearch } from '../hooks/useProspectingSearch';
 import { useServices } from '../hooks/useServices';
 
-type SheetName = 'extent' | 'filters' | 'sort' | 'export';
+type SheetName = 'extent' | 'municipality' | 'filters' | 'sort' | 'export';
 
 export function ProspectingScreen(): ReactNode {
   const { t } = useLocalization();
   const criteria = useStore(useServices().stores.prospecting);
   const isKeyboardVisible = useIsKeyboardVisible();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
-  const [mapView, setMapView] = useState<{ initialRow: ProspectingRow | null } | null>(null);
+  const [mapView, setMapView] = useState<{ initialRowId?: string } | null>(null);
   // Null while the search field is closed.
   const [typedText, setTypedText] = useState<string | null>(null);
   const searchText = useDeferredValue(typedText?.trim() ?? '');
@@ -41,9 +41,9 @@ export function ProspectingScreen(): ReactNode {
   const isSearchOpen = typedText !== null;
   const isTyping = isSearchOpen && isKeyboardVisible;
 
-  const openMap = useCallback((initialRow: ProspectingRow | null) => {
+  const openMap = useCallback((row?: ProspectingRow) => {
     Keyboard.dismiss();
-    setMapView({ initialRow });
+    setMapView({ initialRowId: row?.id });
   }, []);
 
   function openSheet(name: SheetName): void {
@@ -53,6 +53,10 @@ export function ProspectingScreen(): ReactNode {
 
   function closeSheet(): void {
     setSheetName(null);
+  }
+
+  function closeSearch(): void {
+    setTypedText(null);
   }
 
   const searchButton = (hasRows || isSearchOpen) && (
@@ -65,12 +69,7 @@ export function ProspectingScreen(): ReactNode {
   );
 
   const headerContent = isSearchOpen ? (
-    <SearchField
-      autoFocus
-      label={t('prospecting.search.label')}
-      value={typedText}
-      onChangeText={setTypedText}
-    />
+    <ResultSearchField text={typedText} onChangeText={setTypedText} onClose={closeSearch} />
   ) : (
     <CriteriaBar
       criteria={criteria}
@@ -88,7 +87,7 @@ export function ProspectingScreen(): ReactNode {
           totalCount={result.rows.length}
           matchCount={rows.length}
           onEditSort={() => openSheet('sort')}
-          onShowMap={() => openMap(null)}
+          onShowMap={() => openMap()}
         />
       )}
       {!isTyping && <ResultNotes criteria={criteria} result={result} />}
@@ -109,12 +108,14 @@ export function ProspectingScreen(): ReactNode {
         <ResultsMap
           query={query}
           rows={rows}
-          initialRow={mapView.initialRow}
+          initialRowId={mapView.initialRowId}
           footer={exportButton}
           onClose={() => setMapView(null)}
         />
       )}
-      {sheetName === 'extent' && <ExtentPicker onClose={closeSheet} />}
+      {(sheetName === 'extent' || sheetName === 'municipality') && (
+        <ExtentPicker offersMapView={sheetName === 'extent'} onClose={closeSheet} />
+      )}
       {sheetName === 'filters' && <FilterSheet criteria={criteria} onClose={closeSheet} />}
       {hasRows && sheetName === 'sort' && <SortSheet query={query} onClose={closeSheet} />}
       {hasRows && sheetName === 'export' && (
@@ -147,9 +148,8 @@ export function ProspectingScreen(): ReactNode {
             query={query}
             state={state}
             searchText={searchText}
-            onEditExtent={() => openSheet('extent')}
-            onEditFilters={() => openSheet('filters')}
-            onCloseSearch={() => setTypedText(null)}
+            onOpenSheet={openSheet}
+            onCloseSearch={closeSearch}
           />
         }
         onRowPress={openMap}

@@ -3,11 +3,12 @@ import type { SearchExtent } from '../../domain/prospecting/searchExtent';
 import { useCriteriaActions } from '../../hooks/useCriteriaActions';
 import { useLocalization } from '../../hooks/useLocalization';
 import { MunicipalityPicker } from '../common/MunicipalityPicker';
+import { Section } from '../ui/Section';
 import { CurrentViewRow } from './CurrentViewRow';
 
-type Props = { onClose: () => void };
+type Props = { offersMapView: boolean; onClose: () => void };
 
-export function ExtentPicker({ onClose }: Props): ReactNode {
+export function ExtentPicker({ offersMapView, onClose }: Props): ReactNode {
   const { t } = useLocalization();
   const { setExtent } = useCriteriaActions();
 
@@ -22,7 +23,11 @@ export function ExtentPicker({ onClose }: Props): ReactNode {
       onSelect={(municipality) => handleSelect({ kind: 'municipality', municipality })}
       onClose={onClose}
     >
-      <CurrentViewRow isFlush onSelect={handleSelect} />
+      {offersMapView && (
+        <Section title={t('prospecting.views.map')}>
+          <CurrentViewRow isFlush onSelect={handleSelect} />
+        </Section>
+      )}
     </MunicipalityPicker>
   );
 }

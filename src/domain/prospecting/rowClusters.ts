@@ -1,13 +1,16 @@
 import Supercluster from 'supercluster';
 import type { Bounds, LatLon } from '../geo';
+import { TILE_SIZE_PX } from '../webMercator';
 import type { ProspectingRow } from './rows';
 
 /** From this zoom, clusters no longer split. */
 export const MAX_CLUSTER_ZOOM = 19;
 /** With the marker of the previewed row, the map stays under 100 marker views. */
 const MAX_CLUSTER_COUNT = 98;
-/** The radius is in points, on tiles of `extent` points. */
-const CLUSTER_OPTIONS = { radius: 48, extent: 256 };
+/** From this zoom, parcels are legible, and rows only merge when their markers would overlap. */
+const DETAIL_ZOOM = 17;
+/** In points. */
+const CLUSTER_RADII = { overview: 48, detail: 18 };
 
 /** One row, or several that are too close to draw apart. */
 export type RowCluster = {
@@ -66,7 +69,8 @@ export function createRowClusterer(
   const indexesByLevel = new Map<number, ClusterIndex>();
 
   function getIndex(level: number): ClusterIndex {
-    const options = { ...CLUSTER_OPTIONS, minZoom: level, maxZoom: level };
+    const radius = level < DETAIL_ZOOM ? CLUSTER_RADII.overview : CLUSTER_RADII.detail;
+    const options = { radius, extent: TILE_SIZE_PX, minZoom: level, maxZoom: level };
     const index =
       indexesByLevel.get(level) ?? new Supercluster<RowProperties>(options).load(features);
     indexesByLevel.set(level, index);

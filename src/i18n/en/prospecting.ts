@@ -5,8 +5,8 @@ export const prospecting = {
   export_other: 'Export {{count, integer}} rows',
   source: 'Source: {{source}}. {{blindSpot}}',
   sourceLines: {
-    parcels: 'Cadastre and GPU: recent buildings may be missing',
-    diagnostics: 'ADEME: older electric F and G may have improved',
+    parcels: 'Cadastre: recent buildings may be missing',
+    diagnostics: 'ADEME: old electric F and G may rate better',
     permits: 'Sitadel: granted permits only, few small works, monthly lag',
   },
   extent: {

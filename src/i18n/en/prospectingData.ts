@@ -133,7 +133,7 @@ export const prospectingData = {
     zoneTypes_other: 'Zones {{list}}',
     zoneCode: 'Zone code {{list}}',
     unbuilt: 'Unbuilt',
-    maxBuiltRatio: 'At most {{ratio}} built',
+    maxBuiltRatio: 'At most {{percent}}% built',
     energyClasses_one: 'Class {{list}}',
     energyClasses_other: 'Classes {{list}}',
     minDwellingCount_one: 'At least {{count, integer}} dwelling',

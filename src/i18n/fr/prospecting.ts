@@ -7,7 +7,7 @@ export const prospecting: Translations['prospecting'] = {
   export_other: 'Exporter {{count, integer}} lignes',
   source: 'Source : {{source}}. {{blindSpot}}',
   sourceLines: {
-    parcels: 'Cadastre et GPU : le bâti récent peut manquer',
+    parcels: 'Cadastre : le bâti récent peut manquer',
     diagnostics: 'ADEME : anciens F et G électriques parfois reclassés',
     permits: 'Sitadel : permis accordés seulement, peu de petits travaux, un mois de décalage',
   },

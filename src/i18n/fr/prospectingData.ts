@@ -136,7 +136,7 @@ export const prospectingData: Translations['prospectingData'] = {
     zoneTypes_other: 'Zones {{list}}',
     zoneCode: 'Code de zone {{list}}',
     unbuilt: 'Non bâties',
-    maxBuiltRatio: 'Bâties à {{ratio}} au plus',
+    maxBuiltRatio: 'Bâties à {{percent}} % au plus',
     energyClasses_one: 'Classe {{list}}',
     energyClasses_other: 'Classes {{list}}',
     minDwellingCount_one: 'Au moins {{count, integer}} logement',

@@ -10,10 +10,10 @@ import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { CurrentViewRow } from '../CurrentViewRow';
 
-type Props = { onEditExtent: () => void };
+type Props = { onChooseMunicipality: () => void };
 
 /** The first use: offers each way to choose an extent. */
-export function ExtentPrompt({ onEditExtent }: Props): ReactNode {
+export function ExtentPrompt({ onChooseMunicipality }: Props): ReactNode {
   const { t } = useLocalization();
   const { setExtent } = useCriteriaActions();
   const municipality = useSelectedMunicipality();
@@ -35,7 +35,7 @@ export function ExtentPrompt({ onEditExtent }: Props): ReactNode {
           iconColor="information"
           title={t('prospecting.extent.chooseMunicipality')}
           subtitle={t('municipalities.searchLabel')}
-          onPress={onEditExtent}
+          onPress={onChooseMunicipality}
         />
         <CurrentViewRow onSelect={setExtent} />
       </RowGroup>

@@ -6,14 +6,15 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { EmptyState } from '../../ui/EmptyState';
 import { ExtentPrompt } from './ExtentPrompt';
 
-type Props = { onEditExtent: () => void };
+type Props = { onChooseMunicipality: () => void };
 
-export function ExtentTooLargeState({ onEditExtent }: Props): ReactNode {
+export function ExtentTooLargeState({ onChooseMunicipality }: Props): ReactNode {
   const { t, formatQuantity } = useLocalization();
   const navigation = useAppNavigation();
   const viewExtent = useViewExtent();
   // The user has zoomed in since the extent was stored.
-  if (!isExtentTooLarge(viewExtent)) return <ExtentPrompt onEditExtent={onEditExtent} />;
+  if (!isExtentTooLarge(viewExtent))
+    return <ExtentPrompt onChooseMunicipality={onChooseMunicipality} />;
   return (
     <EmptyState
       icon="scan-outline"
@@ -24,7 +25,7 @@ export function ExtentTooLargeState({ onEditExtent }: Props): ReactNode {
       action={{
         label: t('prospecting.extent.chooseMunicipality'),
         icon: 'search',
-        onPress: onEditExtent,
+        onPress: onChooseMunicipality,
       }}
       secondaryAction={{
         label: t('prospecting.states.extentTooLarge.backToMap'),

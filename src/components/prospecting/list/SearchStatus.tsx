@@ -17,8 +17,7 @@ type Props = {
   query: ProspectingQuery | null;
   state: SearchState;
   searchText: string;
-  onEditExtent: () => void;
-  onEditFilters: () => void;
+  onOpenSheet: (name: 'extent' | 'municipality' | 'filters') => void;
   onCloseSearch: () => void;
 };
 
@@ -27,25 +26,25 @@ export function SearchStatus({
   query,
   state,
   searchText,
-  onEditExtent,
-  onEditFilters,
+  onOpenSheet,
   onCloseSearch,
 }: Props): ReactNode {
   const { t } = useLocalization();
   const { prospecting } = useServices();
   const { setFilters } = useCriteriaActions();
-  if (!query) return <ExtentPrompt onEditExtent={onEditExtent} />;
+  const chooseMunicipality = (): void => onOpenSheet('municipality');
+  if (!query) return <ExtentPrompt onChooseMunicipality={chooseMunicipality} />;
 
   const runSearch = (): void => void prospecting.runSearch(query);
   const editAction: ButtonProps = {
     label: t('prospecting.states.editFilters'),
     icon: 'options-outline',
-    onPress: onEditFilters,
+    onPress: () => onOpenSheet('filters'),
   };
   const extentAction: ButtonProps = {
     label: t('prospecting.states.changeExtent'),
     icon: 'location-outline',
-    onPress: onEditExtent,
+    onPress: () => onOpenSheet('extent'),
   };
 
   switch (state.status) {
@@ -64,7 +63,7 @@ export function SearchStatus({
     case 'overLimit':
       return <OverLimitState query={query} result={state} editAction={editAction} />;
     case 'extentTooLarge':
-      return <ExtentTooLargeState onEditExtent={onEditExtent} />;
+      return <ExtentTooLargeState onChooseMunicipality={chooseMunicipality} />;
     case 'cancelled':
       return (
         <EmptyState

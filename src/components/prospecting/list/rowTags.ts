@@ -42,16 +42,16 @@ function listDatasetTags(row: ProspectingRow, localization: Localization): (TagP
   }
 }
 
-/** An exact address has no tag. */
+/** An exact address needs no tag, and the title of a row without an address already says so. */
 function getPrecisionTag(
   address: RowAddress,
   { t, formatDistance }: Localization,
 ): TagProps | null {
-  if (address.precision === 'exact') return null;
+  if (address.precision === 'exact' || address.precision === 'municipality') return null;
   const label =
     address.precision === 'nearby'
       ? t('prospecting.row.distance', { distance: formatDistance(address.distanceM) })
-      : t(`prospectingData.precisions.${address.precision}`);
+      : t('prospectingData.precisions.street');
   return { label, color: 'warning' };
 }
 

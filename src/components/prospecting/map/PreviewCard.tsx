@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ProspectingRow } from '../../../domain/prospecting/rows';
 import { useLocalization } from '../../../hooks/useLocalization';
@@ -35,6 +35,7 @@ export function PreviewCard({
   const localization = useLocalization();
   const { t } = localization;
   const openRowParcel = useOpenRowParcel();
+  const fieldsRef = useRef<ScrollView>(null);
   const { address, position } = row;
   const isApproximate = position?.isApproximate ?? false;
   const index = sequence.indexOf(row);
@@ -62,7 +63,9 @@ export function PreviewCard({
       </View>
       <ScrollView
         key={row.id}
+        ref={fieldsRef}
         persistentScrollbar
+        onContentSizeChange={() => fieldsRef.current?.flashScrollIndicators()}
         style={styles.fields}
         contentContainerStyle={styles.fieldsContent}
       >

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ProspectingQuery } from '../../../domain/prospecting/query';
@@ -22,18 +22,19 @@ import { useRowPreview } from './useRowPreview';
 type Props = {
   query: ProspectingQuery;
   rows: ProspectingRow[];
-  /** The row that is previewed first; null shows every row. */
-  initialRow: ProspectingRow | null;
+  /** The row that is previewed first. Without it, the map opens on every row. */
+  initialRowId?: string;
   /** Shown while no row is previewed. */
   footer: ReactNode;
   onClose: () => void;
 };
 
 /** Covers the whole screen, so the list below keeps its layout and its scroll position. */
-export function ResultsMap({ query, rows, initialRow, footer, onClose }: Props): ReactNode {
+export function ResultsMap({ query, rows, initialRowId, footer, onClose }: Props): ReactNode {
   const { t } = useLocalization();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  const [initialRow] = useState(() => rows.find((row) => row.id === initialRowId) ?? null);
   const camera = useResultsCamera(rows, initialRow);
   const rowPreview = useRowPreview(rows, initialRow, camera);
   const features = useResultFeatures(rows, camera, rowPreview);
