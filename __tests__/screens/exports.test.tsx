@@ -1,7 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ExportRequest } from '../../src/domain/exports/exportRequest';
 import { buildExportRequest, listFilePaths, QUERIES } from '../support/exports';
+import { openProspecting } from '../support/prospectingScreen';
 import { openMenuEntry, press, renderApp } from '../support/renderApp';
+import { injectStorageFailure } from '../support/storageFailures';
 import { startTestServices } from '../support/testEnvironment';
 
 const EXPORT_NAME = 'Diagnostics · Valmery (10510)';
@@ -16,9 +18,36 @@ async function saveEarlierExport(overrides: Partial<ExportRequest> = {}) {
 }
 
 async function openSavedExports(options: Parameters<typeof renderApp>[0]) {
-  await renderApp(options);
+  const environment = await renderApp(options);
   await openMenuEntry(/Saved exports/);
+  return environment;
 }
+
+it('creates one export on a double tap', async () => {
+  const { device } = await openProspecting('permits', { permitKinds: ['PD'] });
+  await press(/^Export \d/);
+  const button = screen.getByRole('button', { name: 'Create the export' });
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await screen.findByRole('button', { name: 'Share' });
+
+  expect(listFilePaths(device).filter((path) => path.endsWith('.csv'))).toHaveLength(1);
+});
+
+it('reports a failed write in the export sheet, and exports on Retry', async () => {
+  const { device } = await openProspecting('permits', { permitKinds: ['PD'] });
+  await press(/^Export \d/);
+  injectStorageFailure(device, { stepIndex: 0, mode: 'once' });
+  await press('Create the export');
+  expect(await screen.findByText('Could not save')).toBeOnTheScreen();
+
+  await press('Retry');
+
+  expect(await screen.findByRole('button', { name: 'Share' })).toBeVisible();
+});
 
 it('previews an export offline, mounting only the visible rows', async () => {
   const { device, record } = await saveEarlierExport();
@@ -100,4 +129,36 @@ it('requires a connection to run again, and succeeds on Retry', async () => {
   await press('Retry');
 
   expect(await screen.findByText(/^2 new rows since/)).toBeVisible();
+});
+
+it('closes the progress of Run again on Cancel', async () => {
+  const { device } = await saveEarlierExport({ includesPdf: true });
+  const { renderPdf } = device.pdfRenderer;
+  let finishPrinting: (() => void) | undefined;
+  device.pdfRenderer.renderPdf = (job) =>
+    new Promise((resolve) => (finishPrinting = () => resolve(renderPdf(job))));
+  const expectedPaths = listFilePaths(device);
+  await openSavedExports({ device });
+  await press(EXPORT_ROW);
+  await press('Run again');
+  await waitFor(() => expect(finishPrinting).toBeDefined());
+  await screen.findByRole('button', { name: 'Cancel', disabled: false });
+
+  await press('Cancel');
+  await act(async () => finishPrinting?.());
+
+  expect(screen.queryByText('Updating the list')).toBeNull();
+  expect(listFilePaths(device)).toEqual(expectedPaths);
+});
+
+it('opens the query in Prospecting when Run again finds nothing', async () => {
+  const { fakes } = await openSavedExports(await saveEarlierExport());
+  fakes.behaviors = { diagnostics: 'empty' };
+  await press(EXPORT_ROW);
+  await press('Run again');
+
+  await press('Edit the search');
+
+  expect(await screen.findByRole('tab', { name: 'Diagnostics', selected: true })).toBeVisible();
+  expect(await screen.findByText('No results for these filters')).toBeOnTheScreen();
 });

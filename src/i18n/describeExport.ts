@@ -46,7 +46,7 @@ export function listFileNameParts(
 ): string[] {
   // File names keep only letters and digits, where `2 000 m²` would become `2-000-m`.
   const filters = describeExportFilters(criteria, localization)
-    .replace(/(\d)[\u00a0,](?=\d)/g, '$1')
+    .replace(/(\d)[\u00a0,](?=\d{3})/g, '$1')
     .replaceAll('²', '2')
     .replaceAll('%', ' pct')
     .split(' · ', MAX_FILE_NAME_FILTER_COUNT);

@@ -1,5 +1,6 @@
 import { subHours } from 'date-fns/subHours';
 import type { ExportRecord } from '../../../src/domain/exports/exportRecord';
+import { DEFAULT_PROSPECTING_CRITERIA } from '../../../src/domain/prospecting/criteria';
 import type { Dataset, ProspectingQuery } from '../../../src/domain/prospecting/query';
 import type { SearchExtent } from '../../../src/domain/prospecting/searchExtent';
 import { createFixture } from '../../fixtures/createFixture';
@@ -14,7 +15,7 @@ const QUERIES = {
     dataset: 'parcels',
     extent,
     sort: 'unbuiltArea',
-    filters: { minAreaM2: 800, maxBuiltRatio: 0.15, zoneTypes: ['U'] },
+    filters: { minAreaM2: 1800, maxBuiltRatio: 0.15, zoneTypes: ['U'] },
   },
   diagnostics: {
     dataset: 'diagnostics',
@@ -104,6 +105,29 @@ export const scenes: Scene[] = [
     async run(app) {
       await app.openMenuEntry(app.t('exports.history.title'));
       await app.capture('exports-empty');
+    },
+  },
+  {
+    name: 'exports-sheet',
+    stores: { prospecting: { ...DEFAULT_PROSPECTING_CRITERIA, dataset: 'permits', extent } },
+    async run(app) {
+      await app.openMenuEntry(app.t('prospecting.title'));
+      await app.press(/^Export(er)? \d/);
+      await app.capture('exports-sheet');
+      await app.press(app.t('exports.sheet.pdfTitle'), 'switch');
+      await app.page.evaluate(() => {
+        window.arpentPreview.device.pdfRenderer.renderPdf = () =>
+          Promise.reject(new Error('Injected print failure'));
+      });
+      await app.press(app.t('exports.sheet.submit'));
+      await app.waitForText(app.t('failures.print.title'));
+      await app.capture('exports-sheet-failed');
+      await app.page.evaluate(() => {
+        window.arpentPreview.device.pdfRenderer.renderPdf = () => new Promise(() => undefined);
+      });
+      await app.press(app.t('common.retry'));
+      await app.waitForText(app.t('exports.steps.printing'));
+      await app.capture('exports-sheet-progress');
     },
   },
   buildPreviewScene('diagnostics'),

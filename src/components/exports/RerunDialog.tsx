@@ -13,8 +13,6 @@ import { Dialog } from '../ui/Dialog';
 import { ExportProgressBar } from './ExportProgressBar';
 import type { ExportRerun } from './useRerunExport';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
-
 type Props = { rerun: ExportRerun };
 
 /** The progress of "Run again", or the reason why it saved nothing. */
@@ -25,7 +23,7 @@ export function RerunDialog({ rerun }: Props): ReactNode {
   const { stores } = useServices();
   const navigation = useAppNavigation();
   // Cancel can appear under the finger, where it would receive the second tap of a double tap.
-  const canCancel = useDebouncedValue(state.status === 'running', DOUBLE_TAP_INTERVAL_MS);
+  const canCancel = useDebouncedValue(state.status === 'running');
   const editAction = useAsyncAction(async ({ dataset, extent, ...settings }: ProspectingQuery) => {
     dismissRerun();
     await stores.prospecting.update((criteria) =>
