@@ -31,3 +31,39 @@ testApp('a document is shared from the history after a restart', async (app) => 
   assert.match(fileName, /^cadastral-plan_valmery_ab-123_\d{4}-\d{2}-\d{2}\.pdf$/);
   assert.deepEqual(bytes, expectedBytes);
 });
+
+testApp('a swipe reveals the button that deletes a document', async (app) => {
+  await app.selectSampleParcel();
+  await app.press('Generate document');
+  await app.press('Generate 1 document');
+  await app.readOpenPdf();
+  await app.restart();
+  await app.openMenuEntry('Documents');
+  await app.waitUntilIdle();
+  const { mouse } = app.page;
+  const row = await app.page.getByRole('button', { name: /^\W*Cadastral plan/ }).boundingBox();
+  assert.ok(row);
+  const y = row.y + row.height / 2;
+
+  await mouse.move(row.x + row.width - 10, y);
+  await mouse.down();
+  await mouse.move(row.x + 10, y, { steps: 12 });
+  await mouse.up();
+  await app.press('Delete Cadastral plan');
+  await app.press('Delete');
+
+  await app.waitForText('No documents yet');
+});
+
+testApp('all six documents are generated together and listed', async (app) => {
+  await app.selectSampleParcel();
+  await app.press('Generate document');
+  await app.press('Select all');
+  await app.press('Generate 6 documents');
+  await app.waitForText('6 of 6 ready');
+  await app.press('Land value notice');
+
+  const text = execFileSync('pdftotext', ['-', '-'], { input: await app.readOpenPdf() }).toString();
+
+  assert.match(text, /Sales within 500\sm/);
+});

@@ -1,8 +1,8 @@
 import { waitForDocuments } from '../../dev/smoke/waitForDocuments';
-import { getDocumentState } from '../../src/domain/documentRecord';
+import { getDocumentState, type DocumentType } from '../../src/domain/documentRecord';
 import type { Services } from '../../src/services/createServices';
 import type { DocumentRequest } from '../../src/services/documents/documentService';
-import { samplePlot } from './testEnvironment';
+import { samplePlot, type startTestServices } from './testEnvironment';
 
 export function buildDocumentRequest(overrides: Partial<DocumentRequest> = {}): DocumentRequest {
   return {
@@ -14,8 +14,10 @@ export function buildDocumentRequest(overrides: Partial<DocumentRequest> = {}): 
   };
 }
 
-/** Resolves to the ids once each document is ready or has failed. */
+/** Resolves to the ids once each document is ready or has failed. A given parcel joins the cadastre. */
 export async function generateDocuments(services: Services, overrides?: Partial<DocumentRequest>) {
+  if (overrides?.parcel)
+    services.sources.parcels.findParcelsByNumber = async () => [overrides.parcel];
   const ids = await services.documents.generateDocuments(buildDocumentRequest(overrides));
   await waitForDocuments(services.documents);
   return ids;
@@ -38,4 +40,15 @@ export function readHtmlText(html: string) {
     .join(' ')
     .replace(/&#(\d+);/g, (_entity, code) => String.fromCharCode(code))
     .replace(/\s+/g, ' ');
+}
+
+export type DocumentEnvironment = Awaited<ReturnType<typeof startTestServices>>;
+
+export async function readDocumentText(
+  { services, device }: DocumentEnvironment,
+  type: DocumentType,
+  overrides?: Partial<DocumentRequest>,
+) {
+  await generateDocuments(services, { ...overrides, types: [type] });
+  return readHtmlText(device.log.printJobs.at(-1).html);
 }

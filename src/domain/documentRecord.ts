@@ -3,7 +3,14 @@ import { failureSchema } from './failure';
 import { BASE_MAPS } from './mapLayers';
 
 /** In the order of the picker. */
-export const DOCUMENT_TYPES = ['cadastralPlan', 'location'] as const;
+export const DOCUMENT_TYPES = [
+  'cadastralPlan',
+  'location',
+  'urbanPlan',
+  'risk',
+  'landValue',
+  'matrix',
+] as const;
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];
 
 /** The denominators that the user can choose for the cadastral plan. */

@@ -37,15 +37,15 @@ type LandValueSummary = LandValueScope & {
   latestDate: string | null;
 };
 
-export type LandValueReport =
-  | { status: 'notCovered' }
-  | (LandValueSummary & {
-      status: 'covered';
-      /** True near the border of a department that DVF does not cover. */
-      isPartlyCovered: boolean;
-      /** The number of malformed rows that were left out. */
-      skippedCount: number;
-    });
+export type CoveredLandValueReport = LandValueSummary & {
+  status: 'covered';
+  /** True near the border of a department that DVF does not cover. */
+  isPartlyCovered: boolean;
+  /** The number of malformed rows that were left out. */
+  skippedCount: number;
+};
+
+export type LandValueReport = { status: 'notCovered' } | CoveredLandValueReport;
 
 function locateTransaction(
   transaction: Transaction,

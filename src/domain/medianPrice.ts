@@ -12,6 +12,9 @@ const SAMPLED_KINDS: TransactionKind[] = ['sale', 'offPlanSale', 'auction'];
 /** Exclusive. The method has no lower bound. */
 const MAX_PRICE_PER_M2 = 100_000;
 
+/** A median of fewer sales is marked as not representative. This threshold is the app's own. */
+export const MIN_REPRESENTATIVE_SAMPLE_SIZE = 5;
+
 /** `pricePerM2` is not rounded. */
 export type MedianPrice = { pricePerM2: number; sampleSize: number };
 

@@ -58,7 +58,7 @@ export function renderLines(
   );
 }
 
-export type StyledText = { text: string; style: TextStyleName };
+export type StyledText = { text: string; style: TextStyleName; color?: string };
 
 /** Keeps the header and the cards, which cannot be split, far shorter than a page. */
 const MAX_STACKED_LINE_COUNT = 4;
@@ -71,14 +71,14 @@ export function stackTexts(
 ): { content: Markup[]; heightMm: number } {
   const content: Markup[] = [];
   let heightMm = 0;
-  for (const { text, style } of texts) {
+  for (const { text, style, color = position.color } of texts) {
     if (!text) continue;
     const lines = wrapText(text, style, widthMm);
     if (lines.length > MAX_STACKED_LINE_COUNT) {
       const [lastLine = ''] = lines.splice(MAX_STACKED_LINE_COUNT - 1);
       lines.push(`${[...lastLine].slice(0, -2).join('')}…`);
     }
-    content.push(...renderLines(lines, style, { ...position, y: position.y + heightMm }));
+    content.push(...renderLines(lines, style, { ...position, color, y: position.y + heightMm }));
     heightMm += lines.length * TEXT_STYLES[style].lineHeightMm;
   }
   return { content, heightMm };

@@ -24,6 +24,7 @@ const STYLES = {
   secondary: { sizeMm: 3.2, lineHeightMm: 4.4, color: colors.textSecondary },
   cell: { sizeMm: 3, lineHeightMm: 4, color: colors.text },
   strongCell: { sizeMm: 3, lineHeightMm: 4, color: colors.text, isBold: true },
+  caption: { sizeMm: 2.8, lineHeightMm: 3.9, color: colors.textMuted },
   small: { sizeMm: 2.5, lineHeightMm: 3.5, color: colors.textMuted },
   strongSmall: { sizeMm: 2.5, lineHeightMm: 3.5, color: colors.textSecondary, isBold: true },
 };

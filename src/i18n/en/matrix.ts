@@ -8,4 +8,14 @@ export const matrix = {
   landUse: 'Land use at the last sale',
   ownerNote:
     'Owners are not public data and are not shown. The official statement (relevé de propriété) is issued by the land tax office or the town hall.',
+  municipality: '{{name}} (INSEE code {{inseeCode}})',
+  reference: 'Prefix {{prefix}} · Section {{section}} · Number {{number}}',
+  areas: 'Areas and land use',
+  subdivision: 'Fiscal subdivision',
+  unletteredSubdivision: 'No letter',
+  measured: 'Measured on the plan',
+  labeledArea: '{{label}}: {{area}}',
+  saleDate: 'Sale of {{date}}',
+  noneOnPlan: 'None on the plan',
+  builtShare: '{{share}} of the parcel',
 };

@@ -11,9 +11,13 @@ export const pdf = {
   },
   sources: {
     cadastre: 'DGFiP and IGN, Parcellaire Express',
-    satellite: '© IGN, aerial photographs',
-    plan: '© IGN, Plan IGN',
+    satellite: '© IGN, aerial photographs',
+    plan: '© IGN, Plan IGN',
     addresses: 'Base Adresse Nationale',
+    urbanPlan: 'Géoportail de l’urbanisme',
+    risks: 'Géorisques (BRGM)',
+    transactions: 'DGFiP and data.gouv.fr, DVF',
+    localities: 'Etalab, lieux-dits',
   },
   cards: {
     sheet: 'Sheet {{sheetNumber}}',
@@ -27,6 +31,8 @@ export const pdf = {
     outside: 'outside the frame',
     partlyOutside: 'partly outside the frame',
   },
+  notVerified: 'Not verified: the service could not provide this information.',
+  openLink: 'Open',
   parcelCut: 'At {{scale}}, the parcel extends beyond the frame.',
   cadastralPlan: {
     boundary: 'Parcel boundary',
@@ -38,6 +44,7 @@ export const pdf = {
     empty: '{{layerName}}: No data available in this frame.',
     skipped_one: '{{layerName}}: {{count, integer}} unreadable outline is not drawn.',
     skipped_other: '{{layerName}}: {{count, integer}} unreadable outlines are not drawn.',
+    notVerified: 'Neighbouring parcels and buildings: Not verified.',
     disclaimer:
       'It proves neither ownership nor boundaries. Parcels too small at this scale have no number.',
   },

@@ -33,4 +33,55 @@ export const transactions = {
     expropriation: 'Expropriation',
     other: 'Other transfer',
   },
+  notice: {
+    medians: { house: 'Houses, median', flat: 'Flats, median', commercial: 'Business, median' },
+    saleCount_one: '{{count, integer}} sale',
+    saleCount_other: '{{count, integer}} sales',
+    smallSample: '{{sales}}, not representative',
+    noSample: 'No eligible sale',
+    nonePublished: 'No sale published',
+    notCoveredMeaning:
+      'This does not mean that no sale took place. Ask a notary or the local land register.',
+    lastSale: 'Last sale here',
+    legend: {
+      radius: '{{radius}} radius',
+      marker: 'Number in the table',
+      dot: 'Parcel with a sale',
+    },
+    closeView: 'Location of the listed sales',
+    chart: 'Median price per m² by year',
+    chartCaption:
+      'The first year and the latest ones are incomplete: sales are published several months late.',
+    sales: 'Sales',
+    chartSmallSample: 'Fewer than {{minimum}} sales: not representative',
+    parcelSales: 'Sales on the parcel',
+    parcelSalesCaption:
+      'Each price is that of the whole sale, which can be one flat or several parcels.',
+    nearbySales: 'Sales within {{radius}} from {{startDate}} to {{endDate}}',
+    noNearbySale: 'No data available: no sale has been published in this radius and period.',
+    listed_one: '{{count, integer}} sale.',
+    listed_other:
+      '{{count, integer}} sales, nearest first. Sales on the same parcel share a number.',
+    truncated:
+      'The nearest {{listedCount, integer}} of {{totalCount, integer}} sales; the medians are not limited to this list. Sales on the same parcel share a number.',
+    onParcel: 'Parcel',
+    columns: {
+      number: 'No.',
+      date: 'Date',
+      address: 'Address',
+      property: 'Property',
+      distance: 'Distance',
+      surface: 'Surface',
+      landArea: 'Land',
+      price: 'Price',
+      pricePerM2: '€/m²',
+    },
+    method: 'Method',
+    methodText:
+      'The medians follow the State’s method: price divided by floor area, for every sale, off-plan sale or auction of a single house, flat or business unit in the radius and the period. Land, outbuildings sold alone, exchanges and sales of several properties have no price per m². Distances are measured between parcel centres. This notice is not a valuation.',
+    publicationLag: 'DVF is published twice a year, several months late.',
+    source: '{{name}} (latest sale received: {{date}})',
+    reuseTerms:
+      'DVF data must not be used to re-identify people, nor be indexed by search engines.',
+  },
 };

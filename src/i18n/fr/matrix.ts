@@ -10,4 +10,14 @@ export const matrix: Translations['matrix'] = {
   landUse: 'Nature de culture à la dernière vente',
   ownerNote:
     'L’identité des propriétaires n’est pas publique et ne figure pas ici. Le relevé de propriété officiel est délivré par le centre des impôts fonciers ou la mairie.',
+  municipality: '{{name}} (code INSEE {{inseeCode}})',
+  reference: 'Préfixe {{prefix}} · Section {{section}} · Numéro {{number}}',
+  areas: 'Surfaces et occupation',
+  subdivision: 'Subdivision fiscale',
+  unletteredSubdivision: 'Sans lettre',
+  measured: 'Surfaces mesurées sur le plan',
+  labeledArea: '{{label}} : {{area}}',
+  saleDate: 'Vente du {{date}}',
+  noneOnPlan: 'Aucun bâti au plan',
+  builtShare: '{{share}} de la parcelle',
 };

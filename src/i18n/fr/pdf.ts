@@ -17,6 +17,10 @@ export const pdf: Translations['pdf'] = {
     satellite: '© IGN, photographies aériennes',
     plan: '© IGN, Plan IGN',
     addresses: 'Base Adresse Nationale',
+    urbanPlan: 'Géoportail de l’urbanisme',
+    risks: 'Géorisques (BRGM)',
+    transactions: 'DGFiP et data.gouv.fr, DVF',
+    localities: 'Etalab, lieux-dits',
   },
   cards: {
     sheet: 'Feuille {{sheetNumber}}',
@@ -30,6 +34,8 @@ export const pdf: Translations['pdf'] = {
     outside: 'hors du cadre',
     partlyOutside: 'en partie hors du cadre',
   },
+  notVerified: 'Non vérifié : le service n’a pas pu fournir cette information.',
+  openLink: 'Ouvrir',
   parcelCut: 'À l’échelle {{scale}}, la parcelle dépasse du cadre.',
   cadastralPlan: {
     boundary: 'Limite de parcelle',
@@ -42,6 +48,7 @@ export const pdf: Translations['pdf'] = {
     empty: '{{layerName}} : aucune donnée disponible dans ce cadre.',
     skipped_one: '{{layerName}} : {{count, integer}} contour illisible n’est pas dessiné.',
     skipped_other: '{{layerName}} : {{count, integer}} contours illisibles ne sont pas dessinés.',
+    notVerified: 'Parcelles voisines et bâti : non vérifiés.',
     disclaimer:
       'Ne vaut ni titre ni bornage. Les parcelles trop petites à cette échelle ne sont pas numérotées.',
   },

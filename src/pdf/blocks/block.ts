@@ -13,7 +13,7 @@ export type Block =
   | { kind: 'cards'; cards: KeyFigure[] }
   | ({ kind: 'map' } & MapFigure)
   | { kind: 'legend'; items: LegendItem[] }
-  | { kind: 'heading'; text: string }
+  | { kind: 'heading'; text: string; caption?: string }
   | { kind: 'paragraph'; text: string }
   /** A tinted remark. The default tone suits "No data available". */
   | { kind: 'note'; text: string; tone?: Tone }
@@ -36,7 +36,7 @@ export async function layOutBlock(
     case 'legend':
       return layOutLegend(block.items, widthMm);
     case 'heading':
-      return layOutHeading(block.text, widthMm);
+      return layOutHeading(block.text, widthMm, block.caption);
     case 'paragraph':
       return layOutParagraph(block.text, widthMm);
     case 'note':

@@ -1,4 +1,5 @@
 import { colors } from '../../theme';
+import { toneColors, type Tone } from '../../theme/printColors';
 import { markup } from '../markup';
 import { BLOCK_GAP_MM, type Fragment } from '../pagination';
 import { stackTexts, type StyledText } from '../text';
@@ -7,36 +8,51 @@ import { measureText } from '../textMetrics';
 const CARD_GAP_MM = 2.2;
 const PADDING_MM = 3.2;
 
-export type KeyFigure = { label: string; value: string; detail?: string };
+export type KeyFigure = { label: string; value: string; detail?: string; tone?: Tone };
 
-function listCardTexts({ label, value, detail = '' }: KeyFigure): StyledText[] {
+function listCardTexts({ label, value, detail = '', tone }: KeyFigure): StyledText[] {
   return [
     { text: label.toUpperCase(), style: 'label' },
-    { text: value, style: 'figure' },
+    { text: value, style: 'figure', color: tone && toneColors[tone] },
     ...detail.split('\n').map((text): StyledText => ({ text, style: 'secondary' })),
   ];
 }
 
 /** Shares spare width equally. When width is short, only the widest cards shrink. */
 function distributeWidth(naturalWidths: number[], totalMm: number): number[] {
+  let spareMm = totalMm;
+  for (const widthMm of naturalWidths) spareMm -= widthMm;
+  if (spareMm >= 0) return naturalWidths.map((natural) => natural + spareMm / naturalWidths.length);
+
   const ascendingWidths = [...naturalWidths].sort((first, second) => first - second);
   let remainingMm = totalMm;
+  let shareMm = 0;
   for (const [index, widthMm] of ascendingWidths.entries()) {
-    const shareMm = remainingMm / (ascendingWidths.length - index);
-    if (widthMm > shareMm) return naturalWidths.map((natural) => Math.min(natural, shareMm));
+    shareMm = remainingMm / (ascendingWidths.length - index);
+    if (widthMm > shareMm) break;
     remainingMm -= widthMm;
   }
-  return naturalWidths.map((natural) => natural + remainingMm / naturalWidths.length);
+  return naturalWidths.map((natural) => Math.min(natural, shareMm));
 }
 
-/** Lays out one row, which suits up to four cards in portrait. */
+function measureCard(texts: StyledText[]): number {
+  return 2 * PADDING_MM + Math.max(...texts.map(({ text, style }) => measureText(text, style)));
+}
+
+/** When width is short, details wrap before labels and values do, so that values stay aligned. */
+function chooseCardWidths(cardTexts: StyledText[][], totalMm: number): number[] {
+  const widths = distributeWidth(cardTexts.map(measureCard), totalMm);
+  const minWidths = cardTexts.map((texts) =>
+    measureCard(texts.filter(({ style }) => style !== 'secondary')),
+  );
+  const isFitting = minWidths.every((minWidth, index) => minWidth <= (widths[index] ?? 0));
+  return isFitting ? widths : distributeWidth(minWidths, totalMm);
+}
+
+/** Lays out one row, which suits four cards in portrait, or five short ones. */
 export function layOutCards(cards: KeyFigure[], widthMm: number): Fragment {
   const cardTexts = cards.map(listCardTexts);
-  const naturalWidths = cardTexts.map(
-    (texts) =>
-      2 * PADDING_MM + Math.max(...texts.map(({ text, style }) => measureText(text, style))),
-  );
-  const widths = distributeWidth(naturalWidths, widthMm - (cards.length - 1) * CARD_GAP_MM);
+  const widths = chooseCardWidths(cardTexts, widthMm - (cards.length - 1) * CARD_GAP_MM);
 
   let nextX = 0;
   const layouts = cardTexts.map((texts, index) => {

@@ -1,5 +1,5 @@
 import { colors } from '../../theme';
-import { renderMarker } from '../map/symbols';
+import { renderDots, renderMarker, type MarkerStyle } from '../map/symbols';
 import { markup, type Markup } from '../markup';
 import type { Fragment } from '../pagination';
 import { renderLines } from '../text';
@@ -12,8 +12,8 @@ const ITEM_GAP_MM = 5;
 const { lineHeightMm } = TEXT_STYLES.secondary;
 
 type LegendSymbol =
-  | { kind: 'area' | 'line' | 'dashedLine'; color: string; outlineColor?: string }
-  | { kind: 'marker'; color: string; label: string };
+  | { kind: 'area' | 'line' | 'dashedLine' | 'dot'; color: string; outlineColor?: string }
+  | ({ kind: 'marker' } & MarkerStyle);
 
 export type LegendItem = { symbol: LegendSymbol; text: string };
 
@@ -21,6 +21,7 @@ function renderSymbol(symbol: LegendSymbol, x: number): Markup {
   const y = lineHeightMm / 2;
   if (symbol.kind === 'marker') return renderMarker({ x: x + SYMBOL_WIDTH_MM / 2, y }, symbol);
   const { kind, color, outlineColor } = symbol;
+  if (kind === 'dot') return renderDots([{ x: x + SYMBOL_WIDTH_MM / 2, y }], color);
   if (kind === 'area') {
     return markup`<rect x="${x + 0.5}" y="${y - 1.8}" width="3.6" height="3.6" rx="0.9"
       fill="${color}" stroke="${outlineColor ?? colors.backdrop}" stroke-width="0.2" />`;

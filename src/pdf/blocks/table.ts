@@ -47,7 +47,13 @@ export async function layOutTable(
     },
     signal,
   );
-  return [{ ...header, gapBeforeMm: BLOCK_GAP_MM, keepWithNext: true }, ...rowFragments.flat()];
+  const body: Fragment[] = rowFragments.flat();
+  // Neither the first row nor the last is left alone on a page.
+  const leadingFragments = body.slice(0, -1);
+  for (const fragment of [leadingFragments[0], leadingFragments.at(-1)]) {
+    if (fragment) fragment.keepWithNext = true;
+  }
+  return [{ ...header, gapBeforeMm: BLOCK_GAP_MM, keepWithNext: true }, ...body];
 }
 
 /** Lays out a label–value list. */

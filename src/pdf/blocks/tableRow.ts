@@ -11,6 +11,8 @@ const PADDING_MM = { x: 2, y: 1.8 };
 
 type StyledCell = {
   text: string;
+  /** Muted lines under `text`. */
+  detail?: string | null;
   isStrong?: boolean;
   /** Makes a status cell: bold coloured text on a tint. */
   tone?: Tone;
@@ -24,13 +26,20 @@ export type Cell = string | StyledCell;
 
 export type ColumnLayout = { x: number; widthMm: number; align?: 'center' | 'right' };
 
-type CellLayout = { cell: StyledCell; column: ColumnLayout; style: TextStyleName; lines: string[] };
+type CellLayout = {
+  cell: StyledCell;
+  column: ColumnLayout;
+  style: TextStyleName;
+  lines: string[];
+  detailLines: string[];
+};
 
 function layOutCell(value: Cell, column: ColumnLayout): CellLayout {
   const cell = typeof value === 'string' ? { text: value } : value;
   const style = cell.isStrong || cell.tone ? 'strongCell' : 'cell';
-  const lines = wrapText(cell.text, style, column.widthMm - 2 * PADDING_MM.x);
-  return { cell, column, style, lines };
+  const widthMm = column.widthMm - 2 * PADDING_MM.x;
+  const detailLines = cell.detail ? wrapText(cell.detail, 'cell', widthMm) : [];
+  return { cell, column, style, lines: wrapText(cell.text, style, widthMm), detailLines };
 }
 
 function getTextAnchor({ x, widthMm, align }: ColumnLayout): {
@@ -40,6 +49,17 @@ function getTextAnchor({ x, widthMm, align }: ColumnLayout): {
   if (align === 'right') return { x: x + widthMm - PADDING_MM.x, anchor: 'end' };
   if (align === 'center') return { x: x + widthMm / 2, anchor: 'middle' };
   return { x: x + PADDING_MM.x };
+}
+
+function renderDetail({ column, lines, detailLines }: CellLayout, range: LineRange): Markup[] {
+  const startIndex = Math.max(0, range.startIndex - lines.length);
+  const endIndex = Math.max(0, range.endIndex - lines.length);
+  const precedingLineCount = Math.max(0, lines.length - range.startIndex);
+  return renderLines(detailLines.slice(startIndex, endIndex), 'cell', {
+    ...getTextAnchor(column),
+    y: range.textTop + precedingLineCount * TEXT_STYLES.cell.lineHeightMm,
+    color: colors.textMuted,
+  });
 }
 
 function renderCell({ cell, column, style, lines }: CellLayout, range: LineRange): Markup {
@@ -64,7 +84,9 @@ function renderCell({ cell, column, style, lines }: CellLayout, range: LineRange
 export function layOutRow(cells: Cell[], columns: ColumnLayout[], fill?: string): Fragment[] {
   const layouts = columns.map((column, index) => layOutCell(cells[index] ?? '', column));
   const widthMm = Math.max(...columns.map((column) => column.x + column.widthMm));
-  const lineCount = Math.max(...layouts.map(({ lines }) => lines.length));
+  const lineCount = Math.max(
+    ...layouts.map(({ lines, detailLines }) => lines.length + detailLines.length),
+  );
   return splitLineRanges(lineCount, TEXT_STYLES.cell.lineHeightMm, PADDING_MM.y).map((range) => {
     const { heightMm } = range;
     const background =
@@ -72,7 +94,10 @@ export function layOutRow(cells: Cell[], columns: ColumnLayout[], fill?: string)
     const border =
       range.endIndex === lineCount &&
       markup`<rect y="${heightMm - 0.2}" width="${widthMm}" height="0.2" fill="${colors.border}" />`;
-    const texts = layouts.map((layout) => renderCell(layout, range));
+    const texts = layouts.flatMap((layout) => [
+      renderCell(layout, range),
+      ...renderDetail(layout, range),
+    ]);
     return { content: markup`${background}${texts}${border}`, heightMm };
   });
 }

@@ -32,7 +32,7 @@ export function splitLineRanges(
 
 function layOutText(
   text: string,
-  style: 'heading' | 'body',
+  style: 'heading' | 'caption' | 'body',
   widthMm: number,
   gapBeforeMm: number,
 ): Fragment[] {
@@ -45,9 +45,14 @@ function layOutText(
   }));
 }
 
-export function layOutHeading(text: string, widthMm: number): Fragment[] {
+export function layOutHeading(text: string, widthMm: number, caption?: string): Fragment[] {
   const fragments = layOutText(text, 'heading', widthMm, 4.5);
-  return fragments.map((fragment) => ({ ...fragment, gapAfterMm: 1.6, keepWithNext: true }));
+  if (caption) fragments.push(...layOutText(caption, 'caption', widthMm, 0));
+  return fragments.map((fragment, index) => ({
+    ...fragment,
+    gapAfterMm: index === fragments.length - 1 ? 1.6 : 0,
+    keepWithNext: true,
+  }));
 }
 
 export function layOutParagraph(text: string, widthMm: number): Fragment[] {

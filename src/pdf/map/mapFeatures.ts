@@ -1,19 +1,29 @@
-import type { LatLon, MultiPolygon } from '../../domain/geo';
+import type { LatLon, MultiPolygon, PlanarPoint } from '../../domain/geo';
 import { markup, type Markup } from '../markup';
+import type { TextStyleName } from '../textStyles';
 import { renderAreaLabel } from './areaLabel';
 import { projectToFrame, toPaperLength, type MapFrame } from './mapFrame';
 import { buildAreaPath, buildLinePath, projectGeometry, renderPath, type PathStyle } from './paths';
-import { renderMarker, type MapOverlay } from './symbols';
+import { renderDots, renderMarker, type MapOverlay } from './symbols';
 
 /** A vector element that a document adds to its figure. */
 export type MapFeature =
   | { kind: 'area'; geometry: MultiPolygon; style: PathStyle }
-  | { kind: 'line'; points: LatLon[]; style: PathStyle }
+  /** `positions` and `position` are on paper, as `projectToFrame` returns them. */
+  | { kind: 'line'; positions: PlanarPoint[]; style: PathStyle }
+  | { kind: 'dots'; positions: PlanarPoint[]; color: string }
   | { kind: 'circle'; center: LatLon; radiusM: number; style: PathStyle }
   /** Omitted where it does not fit in `geometry`. */
-  | { kind: 'label'; geometry: MultiPolygon; text: string; color: string; haloColor: string }
+  | {
+      kind: 'label';
+      geometry: MultiPolygon;
+      text: string;
+      style: TextStyleName;
+      color: string;
+      haloColor: string;
+    }
   /** Drawn above the parcel and the shapes; the other kinds are drawn below them, in order. */
-  | { kind: 'marker'; point: LatLon; label: string; color: string };
+  | { kind: 'marker'; position: PlanarPoint; label: string; color: string };
 
 export function renderFeature(
   feature: MapFeature,
@@ -25,10 +35,10 @@ export function renderFeature(
       const rings = projectGeometry(feature.geometry, frame).flat();
       return renderPath(buildAreaPath(rings, frame), feature.style);
     }
-    case 'line': {
-      const points = feature.points.map((point) => projectToFrame(point, frame));
-      return renderPath(buildLinePath(points, frame), feature.style);
-    }
+    case 'line':
+      return renderPath(buildLinePath(feature.positions, frame), feature.style);
+    case 'dots':
+      return renderDots(feature.positions, feature.color);
     case 'circle': {
       const { x, y } = projectToFrame(feature.center, frame);
       const radiusMm = toPaperLength(feature.radiusM, frame.scale);
@@ -39,11 +49,9 @@ export function renderFeature(
     }
     case 'label': {
       const parts = projectGeometry(feature.geometry, frame);
-      return (
-        renderAreaLabel(parts, { ...feature, style: 'strongSmall' }, frame, overlays) ?? markup``
-      );
+      return renderAreaLabel(parts, feature, frame, overlays) ?? markup``;
     }
     case 'marker':
-      return renderMarker(projectToFrame(feature.point, frame), feature);
+      return renderMarker(feature.position, feature);
   }
 }

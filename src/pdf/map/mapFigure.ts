@@ -25,6 +25,8 @@ export type MapFigure = FramedImage & {
   features: MapFeature[];
   /** False leaves the colours under the parcel unchanged. The default is true. */
   isParcelFilled?: boolean;
+  /** False leaves out the parcel number, where markers would cover it. The default is true. */
+  isParcelLabeled?: boolean;
 };
 
 /** The print engine does not report an image that fails to load, so the bytes are embedded. */
@@ -42,7 +44,15 @@ async function encodeDataUri({ mimeType, bytes }: MapImage, signal?: AbortSignal
 }
 
 export async function layOutMapFigure(
-  { frame, image, parcel, shapes, features, isParcelFilled = true }: MapFigure,
+  {
+    frame,
+    image,
+    parcel,
+    shapes,
+    features,
+    isParcelFilled = true,
+    isParcelLabeled = true,
+  }: MapFigure,
   localization: Localization,
   signal?: AbortSignal,
 ): Promise<Fragment> {
@@ -54,6 +64,7 @@ export async function layOutMapFigure(
   const imageUri = await encodeDataUri(image, signal);
   const layers = await renderFeatures(features.filter(({ kind }) => kind !== 'marker'));
   const markers = await renderFeatures(features.filter(({ kind }) => kind === 'marker'));
+  const parcelOptions = { overlays, isFilled: isParcelFilled, isLabeled: isParcelLabeled };
 
   // The nested SVG clips its content to the frame.
   const content = markup`
@@ -62,10 +73,10 @@ export async function layOutMapFigure(
       <image width="${widthMm}" height="${heightMm}" preserveAspectRatio="none"
         href="${imageUri}" />
       ${layers}
-      ${renderSelectedParcel(parcel, frame, { overlays, isFilled: isParcelFilled })}
+      ${renderSelectedParcel(parcel, frame, parcelOptions)}
       ${shapes.map((shape) => renderShape(shape, frame))}
-      ${markers}
       ${overlays.map((overlay) => overlay.content)}
+      ${markers}
       ${shapes.flatMap((shape, index) => renderShapeMarker(shape, index, frame) ?? [])}
     </svg>
     <rect width="${widthMm}" height="${heightMm}" fill="none"

@@ -9,7 +9,7 @@ import { toGroundLength, type MapFrame } from './mapFrame';
 import { buildAreaPath, projectGeometry, renderPath, type PathStyle } from './paths';
 import type { MapOverlay } from './symbols';
 
-const LOCATOR_RADIUS_MM = 7;
+export const LOCATOR_RADIUS_MM = 7;
 /** A parcel whose diagonal is shorter than this gets the locator ring. */
 const MIN_DIAGONAL_MM = 11;
 
@@ -23,7 +23,11 @@ const OUTLINE_STYLE: PathStyle = {
 export function renderSelectedParcel(
   parcel: Parcel,
   frame: MapFrame,
-  { overlays, isFilled }: { overlays: MapOverlay[]; isFilled: boolean },
+  {
+    overlays,
+    isFilled,
+    isLabeled,
+  }: { overlays: MapOverlay[]; isFilled: boolean; isLabeled: boolean },
 ): Markup {
   const parts = projectGeometry(parcel.geometry, frame);
   const path = buildAreaPath(parts.flat(), frame);
@@ -44,5 +48,5 @@ export function renderSelectedParcel(
   return markup`
     ${isFilled && renderPath(path, { stroke: 'none', strokeWidthMm: 0, fill, fillOpacity })}
     ${renderPath(path, OUTLINE_STYLE)}
-    ${renderAreaLabel(parts, label, frame, overlays)}`;
+    ${isLabeled && renderAreaLabel(parts, label, frame, overlays)}`;
 }

@@ -9,7 +9,7 @@ import type { Markup } from '../markup';
 import { findLongestVisibleSegment, findVisibleCenter } from './labelPositions';
 import { projectToFrame, type MapFrame } from './mapFrame';
 import { buildAreaPath, buildLinePath, renderPath } from './paths';
-import { MARKER_RADIUS_MM, renderMarker } from './symbols';
+import { MARKER_RADIUS_MM, renderMarker, type MarkerStyle } from './symbols';
 
 const MARKER_OFFSET_MM = 2 * MARKER_RADIUS_MM;
 
@@ -46,10 +46,13 @@ export function renderShape(shape: Shape, frame: MapFrame): Markup {
   return renderPath(buildAreaPath([points], frame), { ...style, fill: color, fillOpacity: 0.28 });
 }
 
+function getMarkerStyle(shape: Shape, index: number): MarkerStyle {
+  return { label: String(index + 1), color: shapeColors[shape.color], isSquare: true };
+}
+
 export function renderShapeMarker(shape: Shape, index: number, frame: MapFrame): Markup | null {
   const position = findMarkerPosition(shape, frame);
-  const marker = { label: String(index + 1), color: shapeColors[shape.color] };
-  return position && renderMarker(position, marker);
+  return position && renderMarker(position, getMarkerStyle(shape, index));
 }
 
 function describeVisibility(shape: Shape, frame: MapFrame, { t }: Localization): string | null {
@@ -63,7 +66,7 @@ export function listShapeLegendItems(
   localization: Localization,
 ): LegendItem[] {
   return shapes.map((shape, index) => ({
-    symbol: { kind: 'marker', label: String(index + 1), color: shapeColors[shape.color] },
+    symbol: { kind: 'marker', ...getMarkerStyle(shape, index) },
     text: joinDetails([
       shape.legend || localization.t(`pdf.shapes.${shape.kind}`),
       localization.formatShapeValue(shape),

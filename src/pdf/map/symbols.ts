@@ -10,6 +10,7 @@ import { toGroundLength, toPaperLength, type FrameSize, type MapFrame } from './
 
 export const MARKER_RADIUS_MM = 2.3;
 
+const DOT_DIAMETER_MM = 0.9;
 const INSET_MM = 3.4;
 const NORTH_ARROW_RADIUS_MM = 5;
 const MAX_SCALE_BAR_MM = 50;
@@ -18,15 +19,33 @@ const SCALE_PANEL = { heightMm: 7, paddingMm: 2.2 };
 /** A symbol drawn over the map, with the rectangle that it hides. */
 export type MapOverlay = PlanarPoint & FrameSize & { content: Markup };
 
-/** Draws a numbered disc. The label is white, except on the gold of the selection. */
+/** The user's shapes have square markers, so that their numbers are not read as those of sales. */
+export type MarkerStyle = { label: string; color: string; isSquare?: boolean };
+
+export function getMarkerRadius(label: string): number {
+  return Math.max(MARKER_RADIUS_MM, measureText(label, 'strongSmall') / 2 + 0.6);
+}
+
+/** Draws thousands of dots as the round caps of one path. */
+export function renderDots(points: PlanarPoint[], color: string): Markup {
+  const path = markup`${points.map(({ x, y }) => markup`M${x} ${y}h0.01`)}`;
+  return markup`
+    <g stroke-linecap="round">
+      <path d="${path}" stroke="${colors.surface}" stroke-width="${1.4 * DOT_DIAMETER_MM}" />
+      <path d="${path}" stroke="${color}" stroke-width="${DOT_DIAMETER_MM}" />
+    </g>`;
+}
+
+/** The label is white, except on the gold of the selection. */
 export function renderMarker(
   { x, y }: PlanarPoint,
-  { label, color }: { label: string; color: string },
+  { label, color, isSquare }: MarkerStyle,
 ): Markup {
   const contrastColor = color === selectionStyle.color ? selectionStyle.casingColor : colors.onDark;
-  const radiusMm = Math.max(MARKER_RADIUS_MM, measureText(label, 'strongSmall') / 2 + 0.6);
+  const radiusMm = getMarkerRadius(label);
   return markup`
-    <circle cx="${x}" cy="${y}" r="${radiusMm}" fill="${color}"
+    <rect x="${x - radiusMm}" y="${y - radiusMm}" width="${2 * radiusMm}" height="${2 * radiusMm}"
+      rx="${isSquare ? 0.9 : radiusMm}" fill="${color}"
       stroke="${contrastColor}" stroke-width="0.35" />
     ${renderText(label, 'strongSmall', { x, y, anchor: 'middle', color: contrastColor })}`;
 }

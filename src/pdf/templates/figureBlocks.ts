@@ -4,23 +4,22 @@ import { selectionStyle } from '../../theme';
 import type { Block } from '../blocks/block';
 import type { LegendItem } from '../blocks/legend';
 import type { MapFeature } from '../map/mapFeatures';
-import type { FramedImage } from '../map/mapFigure';
+import type { FramedImage, MapFigure } from '../map/mapFigure';
 import { areBoundsInFrame } from '../map/mapFrame';
 import { listShapeLegendItems } from '../map/shapes';
 import type { DocumentSubject } from './parcelDocument';
 
-type FigureOptions = {
+type FigureOptions = Pick<MapFigure, 'isParcelFilled' | 'isParcelLabeled'> & {
   features?: MapFeature[];
   /** Explains `features`. The parcel and the shapes are always listed. */
   legendItems?: LegendItem[];
-  isParcelFilled?: boolean;
 };
 
 /** Returns the map with the parcel and the shapes, its legend, and a note if the parcel is cut. */
 export function buildFigureBlocks(
   { parcel, shapes, localization }: DocumentSubject,
   { frame, image }: FramedImage,
-  { features = [], legendItems = [], isParcelFilled = true }: FigureOptions = {},
+  { features = [], legendItems = [], isParcelFilled = true, isParcelLabeled }: FigureOptions = {},
 ): Block[] {
   const { color, casingColor: outlineColor } = selectionStyle;
   const parcelItem: LegendItem = {
@@ -29,7 +28,7 @@ export function buildFigureBlocks(
   };
   const shapeItems = listShapeLegendItems(shapes, frame, localization);
   const blocks: Block[] = [
-    { kind: 'map', frame, image, parcel, shapes, features, isParcelFilled },
+    { kind: 'map', frame, image, parcel, shapes, features, isParcelFilled, isParcelLabeled },
     { kind: 'legend', items: [parcelItem, ...legendItems, ...shapeItems] },
   ];
   if (!areBoundsInFrame(getGeometryBounds(parcel.geometry), frame)) {

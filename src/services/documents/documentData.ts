@@ -5,7 +5,7 @@ import type { Verifiable } from '../../domain/verifiable';
 import type { FramedImage } from '../../pdf/map/mapFigure';
 import type { MapFrame } from '../../pdf/map/mapFrame';
 import type { DocumentSubject } from '../../pdf/templates/parcelDocument';
-import { getParcelAddressesQuery } from '../parcels/parcelQueries';
+import { getCurrentAddressesQuery } from '../parcels/parcelQueries';
 import type { Query } from '../query';
 import { fetchSupplementary } from '../reports/fetchSupplementary';
 import type { ServiceContext } from '../serviceContext';
@@ -43,7 +43,7 @@ export function loadAddresses(
   context: ServiceContext,
   { parcel }: DocumentJob,
 ): Promise<Verifiable<ParcelAddresses>> {
-  return fetchSupplementary(context, getParcelAddressesQuery(context, parcel));
+  return fetchSupplementary(context, getCurrentAddressesQuery(context, parcel));
 }
 
 /** Returns null when the date is not published, or when the source refuses the request. */

@@ -4,7 +4,11 @@ import { composeParcelDocument, type DocumentBody } from '../../pdf/templates/pa
 import type { ServiceContext } from '../serviceContext';
 import { loadAddresses, loadCadastreEditionDate, type DocumentJob } from './documentData';
 import { loadCadastralPlan } from './loadCadastralPlan';
+import { loadLandValueNotice } from './loadLandValueNotice';
 import { loadLocationPlan } from './loadLocationPlan';
+import { loadMatrixStatement } from './loadMatrixStatement';
+import { loadRiskExtract } from './loadRiskExtract';
+import { loadUrbanPlanExtract } from './loadUrbanPlanExtract';
 
 /** Fetches the data of one document type, and passes it to that type's template. */
 type DocumentLoader = (context: ServiceContext, job: DocumentJob) => Promise<DocumentBody>;
@@ -12,6 +16,10 @@ type DocumentLoader = (context: ServiceContext, job: DocumentJob) => Promise<Doc
 const DOCUMENT_LOADERS: Record<DocumentType, DocumentLoader> = {
   cadastralPlan: loadCadastralPlan,
   location: loadLocationPlan,
+  urbanPlan: loadUrbanPlanExtract,
+  risk: loadRiskExtract,
+  landValue: loadLandValueNotice,
+  matrix: loadMatrixStatement,
 };
 
 export async function loadDocument(

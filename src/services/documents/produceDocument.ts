@@ -2,28 +2,19 @@ import type { DocumentFailure, DocumentRecord, DocumentStep } from '../../domain
 import { throwIfCancelled } from '../../domain/errors';
 import { toFailure } from '../../domain/failure';
 import type { Parcel } from '../../domain/parcel';
-import { parseParcelId } from '../../domain/parcelReference';
 import type { Shape } from '../../domain/shape';
 import { renderPages } from '../../pdf/renderPages';
-import { getParcelsByNumberQuery } from '../parcels/parcelQueries';
 import { getLocalization, type ServiceContext } from '../serviceContext';
 import type { DocumentRepository } from './documentRepository';
-import { loadDocument } from './loadDocument';
+import { loadCurrentDocument } from './loadCurrentDocument';
 
 type Production = {
   record: DocumentRecord;
-  /** Absent on a retry, which fetches the parcel again. */
+  /** Absent on a retry. */
   parcel?: Parcel;
   signal: AbortSignal;
   onStep: (step: DocumentStep) => void;
 };
-
-async function fetchParcel(context: ServiceContext, parcelId: string): Promise<Parcel | undefined> {
-  const reference = parseParcelId(parcelId);
-  if (!reference) return undefined;
-  const parcels = await context.queryClient.fetchQuery(getParcelsByNumberQuery(context, reference));
-  return parcels.find(({ id }) => id === parcelId);
-}
 
 /** Returns the shapes of `shapeIds` that have not been deleted since, oldest first. */
 function listShapes({ stores }: ServiceContext, shapeIds: string[]): Shape[] {
@@ -35,7 +26,7 @@ function listShapes({ stores }: ServiceContext, shapeIds: string[]): Shape[] {
 export async function produceDocument(
   context: ServiceContext,
   repository: DocumentRepository,
-  { record, parcel: knownParcel, signal, onStep }: Production,
+  { record, parcel: selectedParcel, signal, onStep }: Production,
 ): Promise<DocumentFailure | null> {
   const { id, type, parcelId, baseMap, scale, shapeIds } = record;
   const localization = getLocalization(context);
@@ -48,15 +39,9 @@ export async function produceDocument(
 
   try {
     beginStep('loading');
-    const parcel = knownParcel ?? (await fetchParcel(context, parcelId));
-    if (!parcel) return { kind: 'parcelNotFound' };
-    const content = await loadDocument(context, type, {
-      parcel,
-      baseMap,
-      scale,
-      shapes,
-      localization,
-    });
+    const request = { type, parcelId, selectedParcel, baseMap, scale, shapes, localization };
+    const content = await loadCurrentDocument(context, request);
+    if (!content) return { kind: 'parcelNotFound' };
 
     beginStep('layout');
     await repository.updateRecord(id, { status: 'generating' });

@@ -29,16 +29,29 @@ export function getParcelsByNumberQuery(
   };
 }
 
+/** Bypasses the file cache, for a document that prints its retrieval date. */
+export function getCurrentAddressesQuery(
+  { sources }: ServiceContext,
+  parcel: Parcel,
+): Query<ParcelAddresses> {
+  return {
+    queryKey: ['currentAddresses', parcel.id],
+    async queryFn() {
+      const bounds = expandBounds(getGeometryBounds(parcel.geometry), NEARBY_ADDRESS_RADIUS_M);
+      const [addresses, links] = await Promise.all([
+        sources.addresses.listAddresses(bounds),
+        sources.addresses.listAddressLinks(bounds),
+      ]);
+      return createAddressMatcher(addresses.records, links.records)(parcel);
+    },
+  };
+}
+
 export function getParcelAddressesQuery(
   context: ServiceContext,
   parcel: Parcel,
 ): Query<ParcelAddresses> {
-  return createCachedQuery(context, ['parcelAddresses', parcel.id], async () => {
-    const bounds = expandBounds(getGeometryBounds(parcel.geometry), NEARBY_ADDRESS_RADIUS_M);
-    const [addresses, links] = await Promise.all([
-      context.sources.addresses.listAddresses(bounds),
-      context.sources.addresses.listAddressLinks(bounds),
-    ]);
-    return createAddressMatcher(addresses.records, links.records)(parcel);
-  });
+  return createCachedQuery(context, ['parcelAddresses', parcel.id], () =>
+    context.queryClient.fetchQuery(getCurrentAddressesQuery(context, parcel)),
+  );
 }

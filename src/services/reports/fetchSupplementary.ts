@@ -6,18 +6,22 @@ import type { ServiceContext } from '../serviceContext';
 const FATAL_ERROR_KINDS: SourceErrorKind[] = ['timeout', 'offline'];
 
 /**
- * Fetches a part that a document can be printed without. A refusal resolves to `notVerified`; a
+ * Awaits a part that a document can be printed without. A refusal resolves to `notVerified`; a
  * timeout or the offline state rejects. Never call it from a `queryFn`, which would cache the
  * refusal as data.
  */
-export async function fetchSupplementary<Data>(
-  { queryClient }: ServiceContext,
-  query: Query<Data>,
-): Promise<Verifiable<Data>> {
+export async function settleSupplementary<Data>(request: Promise<Data>): Promise<Verifiable<Data>> {
   try {
-    return { status: 'verified', value: await queryClient.fetchQuery(query) };
+    return { status: 'verified', value: await request };
   } catch (error) {
     if (!(error instanceof SourceError) || FATAL_ERROR_KINDS.includes(error.kind)) throw error;
     return { status: 'notVerified' };
   }
+}
+
+export function fetchSupplementary<Data>(
+  { queryClient }: ServiceContext,
+  query: Query<Data>,
+): Promise<Verifiable<Data>> {
+  return settleSupplementary(queryClient.fetchQuery(query));
 }
