@@ -137,7 +137,7 @@ export const scenes: Scene[] = [
     async run(app) {
       await openProspecting(app);
       await captureList(app, 'prospecting-permits');
-      await pressRow(app, app.t('prospectingData.permitKinds.PC'));
+      await pressRow(app, 'PC');
       await app.capture('prospecting-permit-card');
       await app.press(app.t('prospecting.map.backToList'));
       await pressRow(app, app.t('prospecting.row.unlocated'));

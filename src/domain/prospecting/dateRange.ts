@@ -11,7 +11,7 @@ export const RELATIVE_PERIODS = [
   'last12Months',
   'last3Years',
 ] as const;
-export type RelativePeriod = (typeof RELATIVE_PERIODS)[number];
+type RelativePeriod = (typeof RELATIVE_PERIODS)[number];
 
 /** A relative range is resolved each time a query runs, so a saved query moves forward. */
 export const dateRangeSchema = z.discriminatedUnion('kind', [

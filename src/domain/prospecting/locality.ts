@@ -1,7 +1,7 @@
 import type { Locality } from './rowAddress';
 import type { SearchExtent } from './searchExtent';
 
-export type LocalityResolver = (inseeCode: string, fallbackName: string) => Locality;
+type LocalityResolver = (inseeCode: string, fallbackName: string) => Locality;
 
 /**
  * Completes the rows that have no address of their own, from `extent` and `knownLocalities`.

@@ -1,4 +1,5 @@
 import Supercluster from 'supercluster';
+import { isPointInBounds } from '../bounds';
 import type { Bounds, LatLon } from '../geo';
 import { TILE_SIZE_PX } from '../webMercator';
 import type { ProspectingRow } from './rows';
@@ -58,28 +59,36 @@ function queryClusters(index: ClusterIndex, bounds: Bounds, zoom: number): RowCl
   });
 }
 
+function buildIndex(rows: ProspectingRow[], level: number, radius: number): ClusterIndex {
+  const options = { radius, extent: TILE_SIZE_PX, minZoom: level, maxZoom: level };
+  return new Supercluster<RowProperties>(options).load(toPointFeatures(rows));
+}
+
 /**
- * Returns a function that lists the clusters of a view. Each zoom level is indexed on first use:
- * without a JIT, indexing 5,000 rows for every level at once blocks for about 200 ms.
+ * Returns a function that lists the clusters of a view. Without a JIT, indexing 5,000 rows for every
+ * zoom level blocks for about 200 ms. An overview level is therefore indexed on first use, and a
+ * detail level only for the rows in view.
  */
 export function createRowClusterer(
   rows: ProspectingRow[],
 ): (bounds: Bounds, zoom: number) => RowCluster[] {
-  const features = toPointFeatures(rows);
-  const indexesByLevel = new Map<number, ClusterIndex>();
+  const overviewIndexes = new Map<number, ClusterIndex>();
 
-  function getIndex(level: number): ClusterIndex {
-    const radius = level < DETAIL_ZOOM ? CLUSTER_RADII.overview : CLUSTER_RADII.detail;
-    const options = { radius, extent: TILE_SIZE_PX, minZoom: level, maxZoom: level };
-    const index =
-      indexesByLevel.get(level) ?? new Supercluster<RowProperties>(options).load(features);
-    indexesByLevel.set(level, index);
+  function getIndex(bounds: Bounds, level: number): ClusterIndex {
+    if (level >= DETAIL_ZOOM) {
+      const rowsInView = rows.filter(
+        ({ position }) => position && isPointInBounds(position.point, bounds),
+      );
+      return buildIndex(rowsInView, level, CLUSTER_RADII.detail);
+    }
+    const index = overviewIndexes.get(level) ?? buildIndex(rows, level, CLUSTER_RADII.overview);
+    overviewIndexes.set(level, index);
     return index;
   }
 
   return function listClusters(bounds, zoom): RowCluster[] {
     const level = Math.max(0, Math.min(Math.floor(zoom), MAX_CLUSTER_ZOOM));
-    const clusters = queryClusters(getIndex(level), bounds, level);
+    const clusters = queryClusters(getIndex(bounds, level), bounds, level);
     return clusters.length > MAX_CLUSTER_COUNT ? listClusters(bounds, level - 1) : clusters;
   };
 }

@@ -10,7 +10,7 @@ import type { RowAddress } from './rowAddress';
 
 export type RowPosition = { point: LatLon; isApproximate: boolean };
 
-export type RowLocation = {
+type RowLocation = {
   address: RowAddress;
   /** The 14-character ids of parcels of today's cadastre. A diagnostic has none. */
   parcelIds: string[];

@@ -17,6 +17,10 @@ export function useResultFeatures(
 ): MapFeatures {
   const selectedRow = preview?.row;
   const listClusters = useMemo(() => createRowClusterer(rows), [rows]);
+  const clusters = useMemo(
+    () => listClusters(visibleBounds, zoom),
+    [listClusters, visibleBounds, zoom],
+  );
   const polygons = useMemo(
     () =>
       selectedRow?.dataset === 'parcels'
@@ -47,7 +51,7 @@ export function useResultFeatures(
     };
   }
 
-  const markers = listClusters(visibleBounds, zoom)
+  const markers = clusters
     .filter((cluster) => cluster.id !== selectedRow?.id)
     .map(buildClusterMarker);
   if (selectedRow?.position) markers.push(buildRowMarker(selectedRow, selectedRow.position.point));
