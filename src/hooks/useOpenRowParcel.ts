@@ -1,10 +1,11 @@
 import type { ProspectingRow } from '../domain/prospecting/rows';
 import { useAppNavigation } from '../navigation/routes';
 import { STREET_ZOOM } from '../services/map/cameraService';
+import { ADDRESS_SNAP_RADIUS_M } from '../services/search/searchService';
 import { useServices } from './useServices';
 
-/** A diagnostic is positioned at its house number, which often lies in the road. */
-const SNAP_RADII_M = { diagnostics: 20, permits: 0 };
+/** A diagnostic is positioned at its house number, and a permit inside its parcel. */
+const SNAP_RADII_M = { diagnostics: ADDRESS_SNAP_RADIUS_M, permits: 0 };
 
 /**
  * Returns a function that opens a row's parcel on the home map. An approximate position can lie on

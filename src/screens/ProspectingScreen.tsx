@@ -138,6 +138,7 @@ export function ProspectingScreen(): ReactNode {
       headerContent={headerContent}
       footer={!isTyping && exportButton}
       overlay={overlay}
+      isCovered={sheetName !== null || (hasRows && mapView !== null)}
     >
       <ResultList
         dataset={criteria.dataset}

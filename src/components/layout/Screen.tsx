@@ -20,6 +20,8 @@ type Props = {
   footer?: ReactNode;
   /** Sheets, which cover the header and the footer too. */
   overlay?: ReactNode;
+  /** Hides what lies under `overlay` from screen readers. By default, true when `overlay` is. */
+  isCovered?: boolean;
   /** Usually a `ScreenScrollView` or a list. */
   children: ReactNode;
 };
@@ -32,6 +34,7 @@ export function Screen({
   headerContent,
   footer,
   overlay,
+  isCovered = Boolean(overlay),
   children,
 }: Props): ReactNode {
   const { t } = useLocalization();
@@ -41,7 +44,7 @@ export function Screen({
   return (
     <View aria-hidden={!isFocused} style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView aria-hidden={isCovered} behavior="padding" style={styles.fill}>
         <Gradient name="header" style={{ paddingTop: insets.top }}>
           <View style={styles.header}>
             <View style={styles.titleRow}>

@@ -10,7 +10,7 @@ import type { SelectionService } from '../parcels/selectionService';
 import type { ServiceContext } from '../serviceContext';
 
 /** An address point often lies in the road, just outside its parcel. */
-const ADDRESS_SNAP_RADIUS_M = 20;
+export const ADDRESS_SNAP_RADIUS_M = 20;
 /** The base maps have little detail outside France. */
 const OUTSIDE_FRANCE_ZOOM = 6;
 
