@@ -1,6 +1,23 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
+import type { Locator } from 'playwright-core';
 import { testApp } from './support/testApp';
+
+const SWIPE_STEP_PX = 15;
+
+/** Sends touch events, because a mouse drag ends with a click on the row. */
+async function swipeLeft(row: Locator): Promise<void> {
+  const box = await row.boundingBox();
+  assert.ok(box);
+  const session = await row.page().context().newCDPSession(row.page());
+  const y = box.y + box.height / 2;
+  const startX = box.x + box.width - SWIPE_STEP_PX;
+  for (let x = startX; x > box.x; x -= SWIPE_STEP_PX) {
+    const type = x === startX ? 'touchStart' : 'touchMove';
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
 
 testApp('an address search leads to the opened cadastral plan of its parcel', async (app) => {
   await app.openMenuEntry('Search');
@@ -40,15 +57,8 @@ testApp('a swipe reveals the button that deletes a document', async (app) => {
   await app.restart();
   await app.openMenuEntry('Documents');
   await app.waitUntilIdle();
-  const { mouse } = app.page;
-  const row = await app.page.getByRole('button', { name: /^\W*Cadastral plan/ }).boundingBox();
-  assert.ok(row);
-  const y = row.y + row.height / 2;
 
-  await mouse.move(row.x + row.width - 10, y);
-  await mouse.down();
-  await mouse.move(row.x + 10, y, { steps: 12 });
-  await mouse.up();
+  await swipeLeft(app.page.getByRole('button', { name: /^\W*Cadastral plan/ }));
   await app.press('Delete Cadastral plan');
   await app.press('Delete');
 

@@ -126,6 +126,20 @@ it('names the source that timed out, and opens the document after Retry', async 
   expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
 });
 
+it('retries every failed document with one press', async () => {
+  const { fakes } = await renderApp();
+  await openPicker();
+  fakes.behaviors = { cadastre: 'timeout' };
+  await press(/^Location plan/, 'checkbox');
+  await press('Generate 2 documents');
+  await screen.findByText('Not completed');
+
+  fakes.behaviors = {};
+  await press('Retry all');
+
+  expect(await screen.findByText('2 of 2 ready')).toBeOnTheScreen();
+});
+
 it('returns to the parcel and keeps no document after a cancellation', async () => {
   const { device, sources } = await renderApp();
   sources.tiles.fetchMapImage = () => new Promise(() => undefined);

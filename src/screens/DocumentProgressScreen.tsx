@@ -29,6 +29,7 @@ export function DocumentProgressScreen({
   const states = records.map((record) => getDocumentState(record, liveStates));
   const summary = summarizeDocumentStates(states);
   const readyCount = states.filter(({ status }) => status === 'ready').length;
+  const failedRecords = records.filter((_, index) => states[index]?.status === 'failed');
   const isRunning = summary.status === 'running';
   // In the footer, it would receive the second tap of a double tap on Generate.
   const cancelAction = {
@@ -43,16 +44,29 @@ export function DocumentProgressScreen({
       subtitle={t('documents.progress.readyCount', { count: readyCount, total: records.length })}
       footer={
         !isRunning && (
-          <Button
-            variant="secondary"
-            icon="map-outline"
-            label={t('documents.progress.backToMap')}
-            onPress={() => navigation.popTo('Map')}
-          />
+          <>
+            {failedRecords.length > 1 && (
+              <Button
+                icon="refresh-outline"
+                label={t('documents.progress.retryAll')}
+                onPress={() => failedRecords.forEach(actions.retryDocument)}
+              />
+            )}
+            <Button
+              variant="secondary"
+              icon="map-outline"
+              label={t('documents.progress.backToMap')}
+              onPress={() => navigation.popTo('Map')}
+            />
+          </>
         )
       }
     >
       <ScreenScrollView>
+        {isRunning && <Notice message={t('documents.progress.canLeave')} />}
+        {summary.status === 'failed' && summary.failure.kind !== 'parcelNotFound' && (
+          <FailureNotice failure={summary.failure} />
+        )}
         <Section
           title={t('documents.generate.documents')}
           action={isRunning ? cancelAction : undefined}
@@ -63,10 +77,6 @@ export function DocumentProgressScreen({
             ))}
           </RowGroup>
         </Section>
-        {isRunning && <Notice message={t('documents.progress.canLeave')} />}
-        {summary.status === 'failed' && summary.failure.kind !== 'parcelNotFound' && (
-          <FailureNotice failure={summary.failure} />
-        )}
       </ScreenScrollView>
     </Screen>
   );

@@ -45,6 +45,12 @@ it('gives one number to the sales of one parcel', async () => {
   expect(text.match(/\d(?= 12\/03\/\d{4} 14 Rue)/g)).toEqual(['1', '1', '2']);
 });
 
+it('says when only the nearest sales are numbered on the map', async () => {
+  const sales = Array.from({ length: 80 }, (_, index) => ({ point: offsetPoint(100, 5 * index) }));
+
+  expect(await readNotice(sales)).toContain('Number in the table (nearest only)');
+});
+
 it('does not present an exchange as the last sale', async () => {
   const text = await readNotice([
     { parcelId: parcel.id, kind: 'exchange', price: 2295, date: `${LAST_YEAR}-09-01` },

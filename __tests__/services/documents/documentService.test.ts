@@ -115,7 +115,7 @@ describe('retry', () => {
   });
 
   it('says when the parcel has left the cadastre', async () => {
-    const { services, fakes } = await startTestServices({ behaviors: { tiles: 'timeout' } });
+    const { services, fakes } = await startTestServices({ behaviors: { cadastre: 'timeout' } });
     const [id] = await generateDocuments(services);
     fakes.behaviors = { cadastre: 'empty' };
 

@@ -103,7 +103,7 @@ export const scenes: Scene[] = [
       await app.waitForText(app.t('documents.progress.titles.failed'));
       await app.capture('documents-failed');
       await app.setLatency(LOADING_LATENCY_MS);
-      await app.press(app.t('common.retry'));
+      await app.press(app.t('documents.progress.retryAll'));
       await app.capture('documents-progress');
     },
   },

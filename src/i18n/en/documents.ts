@@ -41,6 +41,7 @@ export const documents = {
     readyCount_other: '{{count, integer}} of {{total, integer}} ready',
     canLeave: 'You can leave this screen. The work continues, and the result is kept in Documents.',
     cancel: 'Cancel generation',
+    retryAll: 'Retry all',
     backToMap: 'Back to the map',
   },
   history: {

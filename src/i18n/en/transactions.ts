@@ -46,6 +46,7 @@ export const transactions = {
     legend: {
       radius: '{{radius}} radius',
       marker: 'Number in the table',
+      nearestMarkers: 'Number in the table (nearest only)',
       dot: 'Parcel with a sale',
     },
     closeView: 'Location of the listed sales',

@@ -49,6 +49,7 @@ export const documents: Translations['documents'] = {
     canLeave:
       'Vous pouvez quitter cet écran. La génération continue et le résultat est conservé dans Documents.',
     cancel: 'Annuler la génération',
+    retryAll: 'Tout réessayer',
     backToMap: 'Revenir à la carte',
   },
   history: {

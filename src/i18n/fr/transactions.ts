@@ -52,6 +52,7 @@ export const transactions: Translations['transactions'] = {
     legend: {
       radius: 'Rayon de {{radius}}',
       marker: 'N° du tableau',
+      nearestMarkers: 'N° du tableau (les plus proches)',
       dot: 'Parcelle avec vente',
     },
     closeView: 'Emplacement des ventes listées',

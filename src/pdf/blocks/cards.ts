@@ -39,14 +39,17 @@ function measureCard(texts: StyledText[]): number {
   return 2 * PADDING_MM + Math.max(...texts.map(({ text, style }) => measureText(text, style)));
 }
 
+function splitDetailWords({ text, style }: StyledText): StyledText[] {
+  return (style === 'secondary' ? text.split(' ') : [text]).map((part) => ({ text: part, style }));
+}
+
 /** When width is short, details wrap before labels and values do, so that values stay aligned. */
 function chooseCardWidths(cardTexts: StyledText[][], totalMm: number): number[] {
   const widths = distributeWidth(cardTexts.map(measureCard), totalMm);
-  const minWidths = cardTexts.map((texts) =>
-    measureCard(texts.filter(({ style }) => style !== 'secondary')),
-  );
-  const isFitting = minWidths.every((minWidth, index) => minWidth <= (widths[index] ?? 0));
-  return isFitting ? widths : distributeWidth(minWidths, totalMm);
+  const minWidths = cardTexts.map((texts) => measureCard(texts.flatMap(splitDetailWords)));
+  const isFitting = (candidate: number[]): boolean =>
+    minWidths.every((minWidth, index) => minWidth <= (candidate[index] ?? 0));
+  return [widths, distributeWidth(minWidths, totalMm)].find(isFitting) ?? widths;
 }
 
 /** Lays out one row, which suits four cards in portrait, or five short ones. */

@@ -18,6 +18,8 @@ import { getLocationKey, type ListedSale } from './listedSales';
 
 /** Holds the whole radius at 1:10,000. */
 const FIGURE_HEIGHT_MM = 106;
+/** More markers would hide the map. */
+const MAX_MARKER_COUNT = 50;
 const LEADER_STYLE = { stroke: colors.accent, strokeWidthMm: 0.25, casing: colors.surface };
 const RADIUS_STYLE = {
   ...LEADER_STYLE,
@@ -33,7 +35,7 @@ type SalesFigure = {
   radiusM: number;
   /** Each location is a dot. */
   sales: NearbyTransaction[];
-  /** Each location also has a marker, where there is room for one. */
+  /** The nearest locations also have a marker, where there is room for one. */
   numberedSales: ListedSale[];
 };
 
@@ -53,6 +55,7 @@ async function listMarkerFeatures({
   const parcelPosition = projectToFrame(center, frame);
   const markers = deduplicateByKey(numberedSales, ({ label }) => label)
     .filter(({ isOnParcel }) => !isOnParcel)
+    .slice(0, MAX_MARKER_COUNT)
     .map(({ point, label }) => ({ label, anchor: projectToFrame(point, frame) }));
   const reservedDisc = { ...parcelPosition, radiusMm: LOCATOR_RADIUS_MM };
   const positionedMarkers = await layOutMarkers(markers, reservedDisc, frame);
@@ -85,15 +88,18 @@ export async function buildSalesFigure(
   if (sales.length > 0) {
     legendItems.push({ symbol: { kind: 'dot', color }, text: t('transactions.notice.legend.dot') });
   }
-  if (numberedSales.length > 0) {
-    const text = t('transactions.notice.legend.marker');
+  const markerFeatures = await listMarkerFeatures(figure);
+  const markerCount = markerFeatures.filter(({ kind }) => kind === 'marker').length;
+  if (markerCount > 0) {
+    const isComplete = markerCount === new Set(numberedSales.map(({ label }) => label)).size;
+    const text = t(`transactions.notice.legend.${isComplete ? 'marker' : 'nearestMarkers'}`);
     legendItems.push({ symbol: { kind: 'marker', color, label: 'n' }, text });
   }
   return buildFigureBlocks(subject, map, {
     features: [
       { kind: 'circle', center, radiusM, style: RADIUS_STYLE },
       { kind: 'dots', positions, color },
-      ...(await listMarkerFeatures(figure)),
+      ...markerFeatures,
     ],
     legendItems,
     isParcelLabeled: !numberedSales.some(({ isOnParcel }) => isOnParcel),

@@ -12,10 +12,10 @@ import type { ListedSale } from './listedSales';
 const COLUMN_LAYOUTS = {
   number: { weight: 9.5 },
   date: { weight: 20.5 },
-  address: { weight: 51 },
+  address: { weight: 47.5 },
   property: { weight: 31 },
   distance: { weight: 17.5, align: 'right' },
-  surface: { weight: 19.5, align: 'right' },
+  surface: { weight: 23, align: 'right' },
   landArea: { weight: 24, align: 'right' },
   price: { weight: 24, align: 'right' },
   pricePerM2: { weight: 14, align: 'right' },
