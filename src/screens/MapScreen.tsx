@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { useStore } from 'zustand';
 import { DrawingControls } from '../components/drawing/DrawingControls';
 import { HomeMap } from '../components/map/HomeMap';
@@ -11,6 +11,7 @@ import { MenuDrawer } from '../components/menu/MenuDrawer';
 import { PointPopover } from '../components/overlays/PointPopover';
 import { ZoneSheet } from '../components/overlays/ZoneSheet';
 import { ParcelSheet } from '../components/parcel/ParcelSheet';
+import { Layer } from '../components/ui/Layer';
 import type { LatLon, PlanarPoint } from '../domain/geo';
 import { useMapBackgroundTasks } from '../hooks/useMapBackgroundTasks';
 import { useMapTap } from '../hooks/useMapTap';
@@ -54,8 +55,8 @@ export function MapScreen(): ReactNode {
   }
 
   return (
-    <View aria-hidden={!isFocused} style={styles.screen} onLayout={handleLayout}>
-      <View aria-hidden={isMenuOpen} style={styles.screen}>
+    <Layer isCovered={!isFocused} style={styles.screen} onLayout={handleLayout}>
+      <Layer isCovered={isMenuOpen || panel.kind === 'popover'}>
         <HomeMap
           zonePoint={panel.kind === 'zone' ? panel.point : null}
           onPress={handlePress}
@@ -74,15 +75,15 @@ export function MapScreen(): ReactNode {
         {isParcelSheetOpen && <ParcelSheet parcel={parcel} />}
         {panel.kind === 'layers' && <LayersSheet onClose={closePanel} />}
         {panel.kind === 'zone' && <ZoneSheet point={panel.point} onClose={closePanel} />}
-        {panel.kind === 'popover' && (
-          <PointPopover point={panel.point} screenPoint={panel.screenPoint} onClose={closePanel} />
-        )}
-      </View>
+      </Layer>
+      {panel.kind === 'popover' && (
+        <PointPopover point={panel.point} screenPoint={panel.screenPoint} onClose={closePanel} />
+      )}
       {isMenuOpen && <MenuDrawer onClose={closePanel} />}
-    </View>
+    </Layer>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.navy },
+  screen: { overflow: 'hidden', backgroundColor: colors.navy },
 });

@@ -110,6 +110,7 @@ export function ProspectingScreen(): ReactNode {
           rows={rows}
           initialRowId={mapView.initialRowId}
           footer={exportButton}
+          isCovered={sheetName !== null}
           onClose={() => setMapView(null)}
         />
       )}

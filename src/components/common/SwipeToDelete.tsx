@@ -7,6 +7,8 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
 const BUTTON_WIDTH = 96;
+/** The library's default of 2 points turns ordinary taps into swipes. */
+const SWIPE_START_DISTANCE = 8;
 
 /** The library's declaration omits `children`, although it requires two. */
 const TypedSwipeRow = SwipeRow as ComponentType<
@@ -34,6 +36,7 @@ export function SwipeToDelete({ deleteLabel, onDelete, children }: Props): React
     <TypedSwipeRow
       ref={rowRef}
       disableRightSwipe
+      directionalDistanceChangeThreshold={SWIPE_START_DISTANCE}
       recalculateHiddenLayout
       closeOnRowPress={false}
       rightOpenValue={-BUTTON_WIDTH}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   FadeIn,
@@ -13,6 +13,7 @@ import Animated, {
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useLocalization } from '../../hooks/useLocalization';
 import { colors } from '../../theme';
+import { Layer } from '../ui/Layer';
 
 const DURATION_MS = 220;
 /** A drag of this many points starts moving the drawer, and a longer one closes it. */
@@ -38,7 +39,7 @@ export function Drawer({ onClose, children }: Props): ReactNode {
     });
 
   return (
-    <View aria-modal style={StyleSheet.absoluteFill}>
+    <Layer isModal>
       <Animated.View
         entering={FadeIn.duration(DURATION_MS)}
         exiting={FadeOut.duration(DURATION_MS)}
@@ -60,7 +61,7 @@ export function Drawer({ onClose, children }: Props): ReactNode {
           <Animated.View style={[styles.panel, dragStyle]}>{children}</Animated.View>
         </GestureDetector>
       </Animated.View>
-    </View>
+    </Layer>
   );
 }
 

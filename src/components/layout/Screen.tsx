@@ -8,6 +8,7 @@ import { colors, contentColumn, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Gradient } from '../ui/Gradient';
 import { IconButton } from '../ui/IconButton';
+import { Layer } from '../ui/Layer';
 
 type Props = {
   title: string;
@@ -42,9 +43,14 @@ export function Screen({
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   return (
-    <View aria-hidden={!isFocused} style={styles.screen}>
+    <Layer isCovered={!isFocused} style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
-      <KeyboardAvoidingView aria-hidden={isCovered} behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        collapsable={false}
+        aria-hidden={isCovered}
+        behavior="padding"
+        style={styles.fill}
+      >
         <Gradient name="header" style={{ paddingTop: insets.top }}>
           <View style={styles.header}>
             <View style={styles.titleRow}>
@@ -76,12 +82,12 @@ export function Screen({
       </KeyboardAvoidingView>
       <View style={[{ height: insets.bottom }, Boolean(footer) && styles.footerInset]} />
       {overlay}
-    </View>
+    </Layer>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { backgroundColor: colors.background },
   fill: { flex: 1 },
   header: { ...contentColumn, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

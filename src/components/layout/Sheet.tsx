@@ -5,9 +5,10 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useLocalization } from '../../hooks/useLocalization';
-import { colors, radius, shadows, sizes, spacing } from '../../theme';
+import { colors, sizes, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
+import { SheetBackground, SheetHandle } from './sheetParts';
 
 const FADE_DURATION_MS = 160;
 /** The sheet follows only vertical drags, and leaves horizontal ones to sliders and chip rows. */
@@ -20,6 +21,8 @@ type Props = {
   snapPoints?: (number | string)[];
   /** False leaves the map behind the sheet visible and usable. */
   isModal?: boolean;
+  /** Hides the sheet from screen readers while another one covers it. */
+  isCovered?: boolean;
   /** Fixed under the scrolling content. Needs exactly one snap point. */
   footer?: ReactNode;
   onClose: () => void;
@@ -32,6 +35,7 @@ export function Sheet({
   subtitle,
   snapPoints,
   isModal = true,
+  isCovered = false,
   footer,
   onClose,
   children,
@@ -44,7 +48,9 @@ export function Sheet({
 
   return (
     <Animated.View
-      aria-modal={isModal}
+      collapsable={false}
+      aria-hidden={isCovered}
+      accessibilityViewIsModal={isModal}
       exiting={FadeOut.duration(FADE_DURATION_MS)}
       pointerEvents="box-none"
       style={StyleSheet.absoluteFill}
@@ -65,9 +71,8 @@ export function Sheet({
         topInset={insets.top + spacing.sm}
         onClose={onClose}
         style={{ marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}
-        backgroundStyle={styles.background}
-        handleStyle={styles.handle}
-        handleIndicatorStyle={styles.handleIndicator}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
           <View>
@@ -100,14 +105,6 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  background: {
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.sheet,
-  },
-  handle: { paddingVertical: spacing.sm },
-  handleIndicator: { width: 40, backgroundColor: colors.inputBorder },
   header: {
     flexDirection: 'row',
     alignItems: 'flex-start',

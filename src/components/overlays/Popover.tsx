@@ -28,11 +28,7 @@ export function Popover({ anchor, onClose, children }: Props): ReactNode {
   useBackHandler(onClose);
 
   return (
-    <Animated.View
-      aria-modal
-      entering={FadeIn.duration(FADE_DURATION_MS)}
-      style={StyleSheet.absoluteFill}
-    >
+    <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={StyleSheet.absoluteFill}>
       <Pressable
         role="button"
         aria-label={t('common.close')}

@@ -37,6 +37,7 @@ export function ParcelSheet({ parcel }: Props): ReactNode {
         subtitle={addressLine}
         snapPoints={snapPoints}
         isModal={false}
+        isCovered={openDetail !== null}
         onClose={selection.clearSelection}
       >
         <View style={styles.tiles}>

@@ -39,7 +39,7 @@ export function Dialog({
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centered}>
-          <View aria-modal style={styles.dialog}>
+          <View style={styles.dialog}>
             <IconTile icon={icon} color={iconColor} />
             <AppText role="heading" variant="figure">
               {title}

@@ -38,7 +38,11 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isTabBar ? isSelected : undefined}
             aria-checked={isTabBar ? undefined : isSelected}
             onPress={() => onChange(segment.value)}
-            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.target,
+              !showsIconsOnly && styles.stretched,
+              pressed && styles.pressed,
+            ]}
           >
             <View style={[styles.face, isSelected && styles.selected]}>
               {segment.icon && <Icon name={segment.icon} size={18} color={color} />}
@@ -61,9 +65,9 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radius.control },
   light: { backgroundColor: colors.border },
   onDark: { backgroundColor: colors.onDarkSurface },
+  // On the phone, a growing segment also stretches a track that has no set width.
+  stretched: { flexGrow: 1, flexShrink: 1 },
   target: {
-    flexGrow: 1,
-    flexShrink: 1,
     minWidth: sizes.mapControl,
     minHeight: sizes.touchTarget,
     padding: TRACK_PADDING,

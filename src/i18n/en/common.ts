@@ -9,6 +9,7 @@ export const common = {
   copy: 'Copy',
   delete: 'Delete',
   done: 'Done',
+  expandSheet: 'Expand the sheet',
   loading: 'Loading',
   retry: 'Retry',
   save: 'Save',

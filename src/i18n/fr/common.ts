@@ -11,6 +11,7 @@ export const common: Translations['common'] = {
   copy: 'Copier',
   delete: 'Supprimer',
   done: 'Terminé',
+  expandSheet: 'Agrandir le volet',
   loading: 'Chargement',
   retry: 'Réessayer',
   save: 'Enregistrer',

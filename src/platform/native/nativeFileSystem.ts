@@ -1,4 +1,5 @@
 import { Directory, File, FileMode } from 'expo-file-system';
+import { CancellationError } from '../../domain/errors';
 import type { FileSystem } from '../fileSystem';
 
 export function createNativeFileSystem(root: Directory): FileSystem {
@@ -62,7 +63,11 @@ export function createNativeFileSystem(root: Directory): FileSystem {
             totalBytes: totalBytes > 0 ? totalBytes : null,
           }),
       });
-      await task.downloadAsync();
+      // On Android, an abort between two reads leaves the task's own promise pending.
+      await new Promise((resolve, reject) => {
+        signal.addEventListener('abort', () => reject(new CancellationError()));
+        task.downloadAsync().then(resolve, reject);
+      });
     },
   };
 }

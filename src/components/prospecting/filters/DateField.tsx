@@ -36,6 +36,12 @@ export function DateField({
   const { DatePicker } = usePlatform();
   const text = value ? formatDate(value) : t('prospecting.filters.chooseDate');
 
+  function handleToggle(): void {
+    // The calendar of iOS opens on today, and reports no tap on the day that is already selected.
+    if (Platform.OS === 'ios' && !isOpen && !value) onChange(toIsoDate(startOfToday()));
+    onOpenChange(!isOpen);
+  }
+
   function handleSelect(date: Date): void {
     onChange(toIsoDate(date));
     // The inline calendar of iOS also reports a date when only its month or year changes.
@@ -49,7 +55,7 @@ export function DateField({
           role="button"
           aria-label={`${label}, ${text}`}
           aria-expanded={isOpen}
-          onPress={() => onOpenChange(!isOpen)}
+          onPress={handleToggle}
           style={({ pressed }) => [styles.button, pressed && styles.pressed]}
         >
           <Icon name="calendar-outline" size={18} color="accent" />

@@ -13,6 +13,7 @@ import { MapStatusBar } from '../../map/MapStatusBar';
 import { TiledMap } from '../../map/TiledMap';
 import { Banner } from '../../ui/Banner';
 import { IconButton } from '../../ui/IconButton';
+import { Layer } from '../../ui/Layer';
 import { MapTitleBar } from './MapTitleBar';
 import { PreviewCard } from './PreviewCard';
 import { useResultFeatures } from './useResultFeatures';
@@ -26,11 +27,19 @@ type Props = {
   initialRowId?: string;
   /** Shown while no row is previewed. */
   footer: ReactNode;
+  isCovered: boolean;
   onClose: () => void;
 };
 
 /** Covers the whole screen, so the list below keeps its layout and its scroll position. */
-export function ResultsMap({ query, rows, initialRowId, footer, onClose }: Props): ReactNode {
+export function ResultsMap({
+  query,
+  rows,
+  initialRowId,
+  footer,
+  isCovered,
+  onClose,
+}: Props): ReactNode {
   const { t } = useLocalization();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
@@ -43,7 +52,7 @@ export function ResultsMap({ query, rows, initialRowId, footer, onClose }: Props
   useBackHandler(preview ? closePreview : onClose);
 
   return (
-    <View aria-modal style={styles.layer}>
+    <Layer isModal isCovered={isCovered} style={styles.layer}>
       <TiledMap
         {...features}
         zoom={Math.floor(camera.zoom)}
@@ -91,12 +100,12 @@ export function ResultsMap({ query, rows, initialRowId, footer, onClose }: Props
           )}
         </View>
       </View>
-    </View>
+    </Layer>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, backgroundColor: colors.background },
+  layer: { backgroundColor: colors.background },
   controlLayer: { position: 'absolute', left: 0, right: 0, justifyContent: 'space-between' },
   controls: {
     ...contentColumn,
