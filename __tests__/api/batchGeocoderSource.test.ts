@@ -16,7 +16,7 @@ it('uploads an address with quotes, commas and line breaks as one cell', async (
   ]);
 });
 
-it.each([{ result_score: 0.49 }, { result_type: 'municipality' }, { result_status: 'error' }])(
+it.each([{ result_score: 0.49 }, { result_type: 'municipality' }, { result_status: 'skipped' }])(
   'finds no match in a row with %j',
   async (overrides) => {
     const { sources } = await startProspectingServer({ geocoder: [buildGeocoderMatch(overrides)] });
@@ -43,3 +43,25 @@ it('rejects a reply that lacks rows', async () => {
     kind: 'invalidResponse',
   });
 });
+
+it('rejects when the backend keeps failing on a row', async () => {
+  const { sources } = await startProspectingServer({ geocoder: [{ result_status: 'error' }] });
+
+  await expect(sources.batchGeocoder.geocodeAddresses([QUERY])).rejects.toMatchObject({
+    kind: 'httpError',
+  });
+});
+
+it.each(['result_latitude,result_longitude', 'latitude,longitude'])(
+  'reads the nearest address from the columns %s',
+  async (columns) => {
+    const body = `result_status,result_street,${columns}\r\nok,Rue Haute,48.5,3.8`;
+    const { sources } = await startProspectingServer({ geocoder: () => ({ body }) });
+
+    const [address] = await sources.batchGeocoder.findNearestAddresses([
+      { lat: 48.5001, lon: 3.8 },
+    ]);
+
+    expect(address.point).toEqual({ lat: 48.5, lon: 3.8 });
+  },
+);

@@ -26,6 +26,13 @@ it('rejects any other 400', async () => {
   });
 });
 
+it('requests every column when the service refuses one', async () => {
+  const housing = ({ params }) =>
+    params.columns ? { status: 400, body: { message: 'Colonne inconnue' } } : { body: [] };
+
+  expect((await listPermits({ housing })).records).toEqual([]);
+});
+
 it('reads only the demolition file for demolitions', async () => {
   const { requests } = await listPermits({}, { permitKinds: ['PD'] });
 

@@ -25,11 +25,15 @@ export type BatchGeocoderSource = {
 
 /** Keeps a request within its deadline. */
 const ROWS_PER_REQUEST = 500;
+const MAX_ATTEMPT_COUNT = 2;
 const MIN_SCORE = 0.5;
 /** No CSV line starts with `--`, so the content cannot imitate a boundary. */
 const BOUNDARY = 'arpent-form-boundary';
 
-const RESULT_COLUMNS = [
+const SEARCH_RESULT_COLUMNS = [
+  'latitude',
+  'longitude',
+  'result_score',
   'result_status',
   'result_type',
   'result_id',
@@ -47,6 +51,7 @@ type Operation<Input, Result> = {
   path: string;
   /** Form fields whose value is the name of an input column. */
   columnSelectors: Record<string, string>;
+  /** Empty requests every column. */
   resultColumns: string[];
   buildRow(input: Input): CsvRow;
   parseRow(row: CsvRow): Result | null;
@@ -72,7 +77,7 @@ function parseAddress(row: CsvRow, latText = '', lonText = ''): Address | null {
 const SEARCH_OPERATION: Operation<AddressQuery, GeocodedAddress> = {
   path: '/search/csv',
   columnSelectors: { columns: 'address', citycode: 'citycode' },
-  resultColumns: [...RESULT_COLUMNS, 'result_score', 'latitude', 'longitude'],
+  resultColumns: SEARCH_RESULT_COLUMNS,
   buildRow: ({ text, inseeCode }) => ({ citycode: inseeCode, address: cleanGeocoderQuery(text) }),
   parseRow(row) {
     const address = parseAddress(row, row.latitude, row.longitude);
@@ -84,9 +89,11 @@ const SEARCH_OPERATION: Operation<AddressQuery, GeocodedAddress> = {
 const REVERSE_OPERATION: Operation<LatLon, Address> = {
   path: '/reverse/csv',
   columnSelectors: { type: 'type' },
-  resultColumns: [...RESULT_COLUMNS, 'result_latitude', 'result_longitude'],
+  resultColumns: [],
   buildRow: ({ lat, lon }) => ({ type: 'housenumber', lon: lon.toFixed(6), lat: lat.toFixed(6) }),
-  parseRow: (row) => parseAddress(row, row.result_latitude, row.result_longitude),
+  // The service declares `result_latitude`, but its published source fills `latitude`.
+  parseRow: (row) =>
+    parseAddress(row, row.result_latitude || row.latitude, row.result_longitude || row.longitude),
 };
 
 /** React Native's `FormData` takes a file only by URI, so the body is written as text. */
@@ -121,6 +128,16 @@ function parseCsvReply(body: string, expectedRowCount: number): CsvRow[] {
 }
 
 export function createBatchGeocoderSource({ http }: ApiClients): BatchGeocoderSource {
+  /** A backend failure marks rows as `error` inside an HTTP 200, which is not "no match". */
+  async function fetchRows(request: HttpRequest, rowCount: number): Promise<CsvRow[]> {
+    for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt++) {
+      const rows = parseCsvReply((await http.fetchText(request)).body, rowCount);
+      if (rows.every((row) => row.result_status !== 'error')) return rows;
+    }
+    const cause = new Error(`result_status is "error" after ${MAX_ATTEMPT_COUNT} attempts`);
+    throw new SourceError('httpError', 'geocoder', cause);
+  }
+
   async function runOperation<Input, Result>(
     { path, columnSelectors, resultColumns, buildRow, parseRow }: Operation<Input, Result>,
     inputs: Input[],
@@ -132,14 +149,8 @@ export function createBatchGeocoderSource({ http }: ApiClients): BatchGeocoderSo
     const results: (Result | null)[] = [];
     for (const batch of splitIntoBatches(inputs, ROWS_PER_REQUEST)) {
       const body = buildMultipartBody(fields, Papa.unparse(batch.map(buildRow)));
-      const reply = await http.fetchText({
-        source: 'geocoder',
-        endpoint: 'geocoder',
-        path,
-        body,
-        signal,
-      });
-      results.push(...parseCsvReply(reply.body, batch.length).map(parseRow));
+      const request = { source: 'geocoder', endpoint: 'geocoder', path, body, signal } as const;
+      results.push(...(await fetchRows(request, batch.length)).map(parseRow));
       onProgress?.(results.length / inputs.length);
     }
     return results;

@@ -12,7 +12,7 @@ import { SourceError, throwIfCancelled, type SourceId } from '../domain/errors';
 import { parseJsonReply } from './parseReply';
 import { encodeQuery } from './url';
 
-const MAX_RETRY_COUNT = 2;
+const DEFAULT_RETRY_POLICY = { retryCount: 2, minDelayMs: 0 };
 /** Without Retry-After, retries wait 0.5 s, then 1 s. */
 const RETRY_DELAY_FACTOR_MS = 250;
 /** Longer than the providers' one-second window, to absorb network jitter. */
@@ -32,6 +32,7 @@ export type HttpRequest = {
   acceptedStatuses?: number[];
   /** Statuses to retry in addition to 429 and 5xx. */
   retriedStatuses?: number[];
+  retryPolicy?: typeof DEFAULT_RETRY_POLICY;
   signal?: AbortSignal;
 };
 
@@ -52,7 +53,13 @@ export type HttpClientOptions = {
 
 function createQueue(endpoint: EndpointId): PQueue {
   const { requestsPerSecond = Infinity, concurrency = Infinity } = RATE_LIMITS[endpoint];
-  return new PQueue({ concurrency, interval: RATE_INTERVAL_MS, intervalCap: requestsPerSecond });
+  // `strict` makes the window slide; a fixed one admits twice the limit across its boundary.
+  return new PQueue({
+    concurrency,
+    interval: RATE_INTERVAL_MS,
+    intervalCap: requestsPerSecond,
+    strict: requestsPerSecond !== Infinity,
+  });
 }
 
 function isRetryable(error: AxiosError, request: HttpRequest): boolean {
@@ -67,6 +74,7 @@ function buildAxiosConfig(
   deadlineMs: number,
 ): AxiosRequestConfig {
   const { path = '', params, headers, body, acceptedStatuses = [] } = request;
+  const { retryCount, minDelayMs } = request.retryPolicy ?? DEFAULT_RETRY_POLICY;
   return {
     url: `${baseUrl}${path}${params ? `?${encodeQuery(params)}` : ''}`,
     method: body ? 'POST' : 'GET',
@@ -75,6 +83,9 @@ function buildAxiosConfig(
     validateStatus: (status) =>
       (status >= 200 && status < 300) || acceptedStatuses.includes(status),
     'axios-retry': {
+      retries: retryCount,
+      retryDelay: (retryNumber, error) =>
+        Math.max(minDelayMs, exponentialDelay(retryNumber, error, RETRY_DELAY_FACTOR_MS)),
       retryCondition: (error) =>
         isRetryable(error, request) && Date.now() + retryAfter(error) < deadlineMs,
     },
@@ -86,10 +97,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
   const queues = new Map<EndpointId, PQueue>();
   // React Native sends and stores cookies unless `withCredentials` is false.
   const client = axios.create({ withCredentials: false });
-  axiosRetry(client, {
-    retries: MAX_RETRY_COUNT,
-    retryDelay: (retryCount, error) => exponentialDelay(retryCount, error, RETRY_DELAY_FACTOR_MS),
-  });
+  axiosRetry(client);
 
   /** Uses its own timer: axios's `timeout` measures inactivity on iOS and is mislabelled on Android. */
   async function sendWithDeadline<Body>(
@@ -129,7 +137,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     const queue = queues.get(request.endpoint) ?? createQueue(request.endpoint);
     queues.set(request.endpoint, queue);
     // The queue gets no `signal`: it would call `throwIfAborted`, which React Native lacks.
-    return queue.add(() => sendWithDeadline<Body>(request, responseType), { throwOnTimeout: true });
+    return queue.add(() => sendWithDeadline<Body>(request, responseType));
   }
 
   return {

@@ -16,10 +16,14 @@ import {
 
 export type ParcelNumber = Omit<ParcelReference, 'prefix'>;
 
-/** `code_dep` has two characters overseas too, and `code_com` is the city's in an arrondissement. */
+/**
+ * The service is known to answer quickly on `code_insee` and on `code_dep` with `code_com`, so both
+ * are sent. `code_dep` has two characters overseas too. All three are the city's in an arrondissement.
+ */
 export function matchMunicipality(inseeCode: string): string {
   const cityCode = getCityCode(inseeCode);
   const filters = [
+    matchEqual('code_insee', cityCode),
     matchEqual('code_dep', cityCode.slice(0, 2)),
     matchEqual('code_com', cityCode.slice(2)),
   ];

@@ -75,6 +75,9 @@ export function createPermitSource({ http }: ApiClients): PermitSource {
     });
     if (status !== 400) return parseJsonReply('permits', body, schema);
     if (body.includes(NO_MATCH_MESSAGE)) return null;
+    // A column that the service has withdrawn fails the whole request.
+    const { columns, ...params } = request.params ?? {};
+    if (columns) return fetchMatches({ ...request, params }, schema);
     throw new SourceError('httpError', 'permits', new Error(`Status 400: ${body}`));
   }
 

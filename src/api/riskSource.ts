@@ -62,6 +62,9 @@ function buildLatLonParams(point: LatLon): { latlon: string } {
   return { latlon: `${longitude},${latitude}` };
 }
 
+/** About half of the first attempts at a report fail, and the route allows one request a second. */
+const REPORT_RETRY_POLICY = { retryCount: 3, minDelayMs: 1250 };
+
 export function createRiskSource({ http }: ApiClients): RiskSource {
   /** Returns null for an empty body and for a 404 that `request` accepts. */
   async function fetchOptionalJson<Value>(
@@ -84,7 +87,13 @@ export function createRiskSource({ http }: ApiClients): RiskSource {
     fetchSummary(point) {
       const params = buildLatLonParams(point);
       return fetchOptionalJson(
-        { source: 'risks', endpoint: 'riskReport', params, acceptedStatuses: [404] },
+        {
+          source: 'risks',
+          endpoint: 'riskReport',
+          params,
+          acceptedStatuses: [404],
+          retryPolicy: REPORT_RETRY_POLICY,
+        },
         riskSummarySchema,
       );
     },

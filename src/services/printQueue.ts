@@ -28,7 +28,7 @@ export function createPrintQueue(pdfRenderer: PdfRenderer): PrintQueue {
   return {
     async printPdf(job, signal) {
       try {
-        return await queue.add(() => renderPdf(job, signal), { throwOnTimeout: true });
+        return await queue.add(() => renderPdf(job, signal));
       } catch (error) {
         throwIfCancelled(signal);
         throw new PrintError(error);

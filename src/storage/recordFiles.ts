@@ -59,11 +59,6 @@ export function createRecordFiles<Item extends { id: string }>({
   const files = platform.documentFiles;
   const queue = new PQueue({ concurrency: 1 });
 
-  function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    // The queue has no timeout; this option only removes `void` from the result type.
-    return queue.add(operation, { throwOnTimeout: true });
-  }
-
   function listRecordedPaths(): string[] {
     return store.getState().flatMap(getFilePaths);
   }
@@ -84,7 +79,7 @@ export function createRecordFiles<Item extends { id: string }>({
 
   return {
     saveFiles: (newFiles, storeRecord) =>
-      runExclusively(async () => {
+      queue.add(async () => {
         const usedPaths = new Set([...(await listExistingPaths()), ...listRecordedPaths()]);
         const paths: string[] = [];
         try {
@@ -102,7 +97,7 @@ export function createRecordFiles<Item extends { id: string }>({
       }),
 
     deleteRecord: (id) =>
-      runExclusively(async () => {
+      queue.add(async () => {
         const record = store.getState().find((candidate) => candidate.id === id);
         if (!record) return;
         await store.update((records) => records.filter((other) => other.id !== id));
@@ -115,7 +110,7 @@ export function createRecordFiles<Item extends { id: string }>({
     },
 
     listIdsWithMissingFile: () =>
-      runExclusively(async () => {
+      queue.add(async () => {
         const existingPaths = new Set(await listExistingPaths());
         return store
           .getState()
@@ -124,7 +119,7 @@ export function createRecordFiles<Item extends { id: string }>({
       }),
 
     removeOrphanFiles: () =>
-      runExclusively(async () => {
+      queue.add(async () => {
         // Rejects when the store cannot be read, where every file would seem to be an orphan.
         await store.load();
         // A backup holds records that could not be decoded, and any file can belong to one.
