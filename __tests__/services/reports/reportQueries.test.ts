@@ -97,6 +97,19 @@ describe('risks', () => {
     expect((await loadRiskReport(services, parcel)).summary).toBe(summary);
   });
 
+  it('marks a refused summary as not verified when other parts answer', async () => {
+    const { services, sources } = await startTestServices();
+    sources.risks.fetchSummary = () => Promise.reject(new SourceError('httpError', 'risks'));
+
+    expect((await loadRiskReport(services, parcel)).summary).toEqual({ status: 'notVerified' });
+  });
+
+  it('fails when every part is refused', async () => {
+    const { services } = await startTestServices({ behaviors: { risks: 'refusal' } });
+
+    await expect(loadRiskReport(services, parcel)).rejects.toMatchObject({ source: 'risks' });
+  });
+
   it('asks again after the service answered nothing', async () => {
     const { services, fakes } = await startTestServices({ behaviors: { risks: 'empty' } });
     const firstReport = await loadRiskReport(services, parcel);

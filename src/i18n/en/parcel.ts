@@ -14,5 +14,5 @@ export const parcel = {
   addresses_one: 'Address',
   addresses_other: '{{count, integer}} addresses',
   noAddress: 'No address is recorded on or near this parcel.',
-  nearbyAddressNote: 'Nearby address, {{distance}} away. This parcel has none of its own.',
+  nearbyAddressNote: 'Nearby address, {{distance}} away. It may belong to a neighbour.',
 };

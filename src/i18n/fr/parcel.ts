@@ -16,5 +16,5 @@ export const parcel: Translations['parcel'] = {
   addresses_one: 'Adresse',
   addresses_other: '{{count, integer}} adresses',
   noAddress: 'Aucune adresse n’est connue sur cette parcelle ni à proximité.',
-  nearbyAddressNote: 'Adresse voisine, à {{distance}}. Cette parcelle n’a pas d’adresse propre.',
+  nearbyAddressNote: 'Adresse proche, à {{distance}}. Elle peut être celle d’un voisin.',
 };

@@ -2,7 +2,7 @@ import type { Query } from '../query';
 import type { ServiceContext } from '../serviceContext';
 
 /** The cadastre is published quarterly, and addresses change as slowly. */
-const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+const DEFAULT_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Increment when the type of a cached value changes; older files are then evicted unread. */
 const CACHE_VERSION = 1;
@@ -17,6 +17,7 @@ export function createCachedQuery<Data>(
   { fileCache, queryClient }: ServiceContext,
   queryKey: (string | number)[],
   fetchData: () => Promise<Data>,
+  maxAgeMs = DEFAULT_MAX_AGE_MS,
 ): Query<Data> {
   const cacheKey = `data-v${CACHE_VERSION}/${queryKey.join('-')}.json`;
 
@@ -47,7 +48,7 @@ export function createCachedQuery<Data>(
       const entry = await readEntry();
       if (!entry) return fetchAndCache();
       // When the refresh fails, the stale entry stays in use.
-      if (Date.now() - entry.fetchedAtMs > MAX_AGE_MS) void Promise.allSettled([refreshEntry()]);
+      if (Date.now() - entry.fetchedAtMs >= maxAgeMs) void Promise.allSettled([refreshEntry()]);
       return entry.data;
     },
   };

@@ -5,6 +5,7 @@ import type { Parcel } from '../../domain/parcel';
 import type { ParcelReference } from '../../domain/parcelReference';
 import { getTileBounds, type TileCoordinate } from '../../domain/webMercator';
 import type { Query } from '../query';
+import { settleSupplementary } from '../reports/fetchSupplementary';
 import type { ServiceContext } from '../serviceContext';
 import { createCachedQuery } from './cachedQuery';
 
@@ -40,9 +41,11 @@ export function getCurrentAddressesQuery(
       const bounds = expandBounds(getGeometryBounds(parcel.geometry), NEARBY_ADDRESS_RADIUS_M);
       const [addresses, links] = await Promise.all([
         sources.addresses.listAddresses(bounds),
-        sources.addresses.listAddressLinks(bounds),
+        settleSupplementary(sources.addresses.listAddressLinks(bounds)),
       ]);
-      return createAddressMatcher(addresses.records, links.records)(parcel);
+      // Without the links, an address whose point is in the road is reported as nearby.
+      const linkRecords = links.status === 'verified' ? links.value.records : [];
+      return createAddressMatcher(addresses.records, linkRecords)(parcel);
     },
   };
 }

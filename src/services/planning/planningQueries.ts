@@ -4,6 +4,9 @@ import { createCachedQuery } from '../parcels/cachedQuery';
 import type { Query } from '../query';
 import type { ServiceContext } from '../serviceContext';
 
+/** A plan can be replaced on any day, so a cached list is always refreshed. */
+const MAX_AGE_MS = 0;
+
 /** The list is kept in the file cache, so that downloaded files stay reachable offline. */
 export function getMunicipalityPlanningQuery(
   context: ServiceContext,
@@ -18,5 +21,10 @@ export function getMunicipalityPlanningQuery(
     return { status: isUnderNationalRules ? 'nationalRules' : 'nothingPublished' };
   }
 
-  return createCachedQuery(context, ['planning', municipality.inseeCode], fetchPlanning);
+  return createCachedQuery(
+    context,
+    ['planning', municipality.inseeCode],
+    fetchPlanning,
+    MAX_AGE_MS,
+  );
 }

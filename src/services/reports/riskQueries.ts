@@ -9,7 +9,7 @@ import type {
 import type { Verifiable } from '../../domain/verifiable';
 import type { Query } from '../query';
 import type { ServiceContext } from '../serviceContext';
-import { fetchSupplementary } from './fetchSupplementary';
+import { fetchSupplementary, settleSupplementary } from './fetchSupplementary';
 
 const SUMMARY_LIFETIME_MS = 30 * 60 * 1000;
 
@@ -47,13 +47,14 @@ async function loadPreventionPlans(
   return { natural, technological, mining };
 }
 
-/** Loads the data of the risk extract. Every part but the summary is supplementary. */
+/** Loads the data of the risk extract. A refused part is not verified, unless no part answers. */
 export async function loadRiskReport(context: ServiceContext, parcel: Parcel): Promise<RiskReport> {
   const { risks } = context.sources;
   const { inseeCode } = parcel;
-  const [summary, preventionPlans, seismicZone, radonCategory, clayLevel, disasterOrders] =
+  const summaryRequest = context.queryClient.fetchQuery(getRiskSummaryQuery(context, parcel));
+  const [settledSummary, preventionPlans, seismicZone, radonCategory, clayLevel, disasterOrders] =
     await Promise.all([
-      context.queryClient.fetchQuery(getRiskSummaryQuery(context, parcel)),
+      settleSupplementary(summaryRequest),
       loadPreventionPlans(context, parcel),
       fetchSupplementary(context, {
         queryKey: ['seismicZone', inseeCode],
@@ -72,5 +73,11 @@ export async function loadRiskReport(context: ServiceContext, parcel: Parcel): P
         queryFn: () => risks.listDisasterOrders(inseeCode),
       }),
     ]);
+  const details = [seismicZone, radonCategory, clayLevel, disasterOrders];
+  const isPrintableWithoutSummary = details.some(({ status }) => status === 'verified');
+  const summary =
+    settledSummary.status === 'notVerified' && isPrintableWithoutSummary
+      ? settledSummary
+      : await summaryRequest;
   return { summary, preventionPlans, seismicZone, radonCategory, clayLevel, disasterOrders };
 }
