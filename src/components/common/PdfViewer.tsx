@@ -9,10 +9,10 @@ import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 import { FileActions } from './FileActions';
 
-export type PdfViewerProps = { title: string; subtitle: string; uri: string };
+type Props = { title: string; subtitle: string; uri: string };
 
 /** A whole screen that shows a local PDF, with its page indicator, Save and Share. */
-export function PdfViewer({ title, subtitle, uri }: PdfViewerProps): ReactNode {
+export function PdfViewer({ title, subtitle, uri }: Props): ReactNode {
   const { t } = useLocalization();
   const { PdfView } = usePlatform();
   const [position, setPosition] = useState<{ pageNumber: number; pageCount: number } | null>(null);
