@@ -52,3 +52,21 @@ it('gives the municipality alone beyond 200 m', () => {
 
   expect(createAddressMatcher([address], [])(parcel)).toEqual({ precision: 'municipality' });
 });
+
+it('lists once an address that is declared, linked and inside', () => {
+  const address = buildAddress({ parcelIds: [parcel.id] });
+  const links = [{ addressId: address.id, parcelId: parcel.id }];
+
+  expect(createAddressMatcher([address], links)(parcel)).toMatchObject({ addresses: [address] });
+});
+
+it.each([[['4', '6', '8']], [['8', '6', '4']]])(
+  'takes the lowest number among nearby addresses at one point, given %j',
+  (houseNumbers) => {
+    const addresses = houseNumbers.map((houseNumber) =>
+      buildAddress({ id: houseNumber, houseNumber, point: roadPoint }),
+    );
+
+    expect(createAddressMatcher(addresses, [])(parcel)).toMatchObject({ address: { id: '4' } });
+  },
+);

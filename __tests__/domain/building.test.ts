@@ -18,3 +18,17 @@ it('splits a building between the parcels that it spans', () => {
 it('counts an overlap under 5 m² as no footprint', () => {
   expect(computeBuiltFootprint(westParcel, [buildBuilding(29.6)])).toBe(0);
 });
+
+it('adds up adjoining buildings', () => {
+  expect(computeBuiltFootprint(westParcel, [buildBuilding(0), buildBuilding(10)])).toBeCloseTo(
+    200,
+    0,
+  );
+});
+
+it('counts the ground under overlapping buildings once', () => {
+  expect(computeBuiltFootprint(westParcel, [buildBuilding(0), buildBuilding(5)])).toBeCloseTo(
+    150,
+    0,
+  );
+});

@@ -30,10 +30,10 @@ export function getPointBounds(point: LatLon, radiusM = 0): Bounds {
 export function mergeBounds(boundsList: Bounds[]): Bounds {
   const merged = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
   for (const bounds of boundsList) {
-    merged.west = Math.min(merged.west, bounds.west);
-    merged.south = Math.min(merged.south, bounds.south);
-    merged.east = Math.max(merged.east, bounds.east);
-    merged.north = Math.max(merged.north, bounds.north);
+    if (bounds.west < merged.west) merged.west = bounds.west;
+    if (bounds.south < merged.south) merged.south = bounds.south;
+    if (bounds.east > merged.east) merged.east = bounds.east;
+    if (bounds.north > merged.north) merged.north = bounds.north;
   }
   return merged;
 }

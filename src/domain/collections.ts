@@ -1,6 +1,10 @@
 /** The valid records of a reply, and how many malformed ones were left out. */
 export type RecordList<Item> = { records: Item[]; skippedCount: number };
 
+export function isNonEmpty<Item>(items: Item[]): items is [Item, ...Item[]] {
+  return items.length > 0;
+}
+
 export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
   const group = groups.get(key);
   if (group) group.push(item);
@@ -30,4 +34,17 @@ export function deduplicateByKey<Item>(items: Item[], getKey: (item: Item) => st
 /** Returns a copy of `items` without `item` when it is present, and with it otherwise. */
 export function toggleItem<Item>(items: Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
+
+/** Keeps every result for the lifetime of the returned function. */
+export function memoize<Key, Result>(compute: (key: Key) => Result): (key: Key) => Result {
+  const results = new Map<Key, Result>();
+  return (key) => {
+    let result = results.get(key);
+    if (result === undefined) {
+      result = compute(key);
+      results.set(key, result);
+    }
+    return result;
+  };
 }

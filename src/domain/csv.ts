@@ -1,3 +1,4 @@
+import { memoize } from './collections';
 import { mapInTimeSlices } from './scheduling';
 import type { Language } from './settings';
 
@@ -21,6 +22,7 @@ type CsvOptions = { format: CsvFormat; language: Language; signal?: AbortSignal 
 type Dialect = { isSpreadsheet: boolean; usesFrenchNotation: boolean };
 
 const BYTE_ORDER_MARK = '\ufeff';
+const DIGITS_REGEX = /^\d+$/;
 /** Some importers trim a field before they evaluate it. */
 const FORMULA_REGEX = /^([\t\r]|\s*[=+\-@])/;
 /** Includes every common delimiter, since an importer can split on several at once. */
@@ -60,40 +62,45 @@ function neutralizeFormula(text: string): string {
   return FORMULA_REGEX.test(text) ? `'${text}` : text;
 }
 
-function formatText(text: string, { isSpreadsheet }: Dialect): string {
+function quoteField(field: string): string {
+  return QUOTED_CHARACTER_REGEX.test(field) ? `"${field.replaceAll('"', '""')}"` : field;
+}
+
+function encodeText(text: string, { isSpreadsheet }: Dialect): string {
   const isConvertible =
     isSpreadsheet && (NUMERIC_TEXT_REGEX.test(text) || FRENCH_DATE_REGEX.test(text));
-  return isConvertible ? `'${text}` : neutralizeFormula(text);
+  return quoteField(isConvertible ? `'${text}` : neutralizeFormula(text));
 }
 
-function formatCode(code: string, dialect: Dialect): string {
-  if (!/^\d+$/.test(code)) return formatText(code, dialect);
-  return dialect.isSpreadsheet && code.startsWith('0') ? `="${code}"` : code;
+function encodeCode(code: string, dialect: Dialect): string {
+  if (!DIGITS_REGEX.test(code)) return encodeText(code, dialect);
+  return dialect.isSpreadsheet && code.startsWith('0') ? quoteField(`="${code}"`) : code;
 }
 
-function formatCell(cell: CsvCell, dialect: Dialect): string {
-  if (cell === null) return '';
-  if (typeof cell === 'string') return formatText(cell, dialect);
-  switch (cell.kind) {
-    case 'number': {
-      const text = cell.value.toFixed(cell.decimalCount);
-      return dialect.usesFrenchNotation ? text.replace('.', ',') : text;
+/** Most texts and codes repeat down their column, so each distinct one is encoded once. */
+function createFieldEncoder(dialect: Dialect): (cell: CsvCell) => string {
+  const getTextField = memoize((text: string) => encodeText(text, dialect));
+  const getCodeField = memoize((code: string) => encodeCode(code, dialect));
+  return (cell) => {
+    if (cell === null) return '';
+    if (typeof cell === 'string') return getTextField(cell);
+    switch (cell.kind) {
+      case 'number': {
+        // Some importers read every quoted field as text, so a decimal comma is not quoted.
+        const text = cell.value.toFixed(cell.decimalCount);
+        return dialect.usesFrenchNotation ? text.replace('.', ',') : text;
+      }
+      case 'date':
+        // English locales disagree on the order of day and month, and all read ISO dates.
+        return quoteField(dialect.usesFrenchNotation ? formatDayFirstDate(cell.value) : cell.value);
+      case 'code':
+        return getCodeField(cell.value);
+      case 'identifier':
+        return quoteField(
+          neutralizeFormula(dialect.isSpreadsheet ? cell.readableValue : cell.value),
+        );
     }
-    case 'date':
-      // English locales disagree on the order of day and month, and all read ISO dates.
-      return dialect.usesFrenchNotation ? formatDayFirstDate(cell.value) : cell.value;
-    case 'code':
-      return formatCode(cell.value, dialect);
-    case 'identifier':
-      return neutralizeFormula(dialect.isSpreadsheet ? cell.readableValue : cell.value);
-  }
-}
-
-function encodeField(cell: CsvCell, dialect: Dialect): string {
-  const field = formatCell(cell, dialect);
-  // Some importers read every quoted field as text, so a decimal comma is not quoted.
-  const needsQuotes = QUOTED_CHARACTER_REGEX.test(field) && getCellNumber(cell) === null;
-  return needsQuotes ? `"${field.replaceAll('"', '""')}"` : field;
+  };
 }
 
 /** Returns RFC 4180 records in UTF-8 with a byte order mark. `records[0]` is the header row. */
@@ -104,9 +111,10 @@ export async function encodeCsv(
   const isSpreadsheet = format === 'spreadsheet';
   const dialect = { isSpreadsheet, usesFrenchNotation: isSpreadsheet && language === 'fr' };
   const delimiter = dialect.usesFrenchNotation ? ';' : ',';
+  const encodeField = createFieldEncoder(dialect);
   const lines = await mapInTimeSlices(
     records,
-    (cells) => cells.map((cell) => encodeField(cell, dialect)).join(delimiter),
+    (cells) => cells.map(encodeField).join(delimiter),
     signal,
   );
   return new TextEncoder().encode(`${BYTE_ORDER_MARK}${lines.join('\r\n')}\r\n`);

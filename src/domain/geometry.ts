@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import polylabel from 'polylabel';
 import { getBoundsCenter, getGeometryBounds } from './bounds';
-import { toLatLon, type LatLon, type MultiPolygon, type PlanarPoint } from './geo';
+import { toLatLon, type LatLon, type MultiPolygon, type PlanarPoint, type Ring } from './geo';
 import { computePolygonArea } from './geodesy';
 import { getMetersPerDegree } from './wgs84';
 
@@ -21,7 +21,7 @@ export function computeGeometryArea(geometry: MultiPolygon): number {
   return areaM2;
 }
 
-export type LabelPosition = { point: LatLon; clearanceM: number };
+type LabelPosition = { point: LatLon; clearanceM: number };
 
 /** Returns the interior point farthest from the boundary, and that distance. */
 export function findLabelPosition(geometry: MultiPolygon): LabelPosition {
@@ -41,10 +41,38 @@ export function findLabelPosition(geometry: MultiPolygon): LabelPosition {
   return best;
 }
 
-/** Returns a point inside `geometry`: the centre of its bounds where possible, which is cheap. */
-export function findInteriorPoint(geometry: MultiPolygon): LatLon {
-  const center = getBoundsCenter(getGeometryBounds(geometry));
-  return isPointInGeometry(center, geometry) ? center : findLabelPosition(geometry).point;
+/** Returns the centre of mass of `ring`; null when it has no area. `origin` is any nearby point. */
+function computeCentroid(ring: Ring, origin: LatLon): LatLon | null {
+  let doubleArea = 0;
+  const moment = { x: 0, y: 0 };
+  let start: PlanarPoint | undefined;
+  for (const position of ring) {
+    const end = { x: position[0] - origin.lon, y: position[1] - origin.lat };
+    if (start) {
+      const crossProduct = start.x * end.y - end.x * start.y;
+      doubleArea += crossProduct;
+      moment.x += (start.x + end.x) * crossProduct;
+      moment.y += (start.y + end.y) * crossProduct;
+    }
+    start = end;
+  }
+  if (doubleArea === 0) return null;
+  return {
+    lat: origin.lat + moment.y / (3 * doubleArea),
+    lon: origin.lon + moment.x / (3 * doubleArea),
+  };
+}
+
+/** Returns a point inside `geometry`, trying the cheapest candidates first. */
+export function findInteriorPoint(
+  geometry: MultiPolygon,
+  bounds = getGeometryBounds(geometry),
+): LatLon {
+  const center = getBoundsCenter(bounds);
+  if (isPointInGeometry(center, geometry)) return center;
+  const centroid = computeCentroid(geometry.coordinates[0]?.[0] ?? [], center);
+  if (centroid && isPointInGeometry(centroid, geometry)) return centroid;
+  return findLabelPosition(geometry).point;
 }
 
 function computeOriginToSegmentDistance(start: PlanarPoint, end: PlanarPoint): number {

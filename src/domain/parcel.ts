@@ -1,5 +1,6 @@
-import type { MultiPolygon } from './geo';
-import { computeGeometryArea } from './geometry';
+import { getGeometryBounds } from './bounds';
+import type { Bounds, LatLon, MultiPolygon } from './geo';
+import { computeGeometryArea, findInteriorPoint } from './geometry';
 import type { ParcelReference } from './parcelReference';
 
 export type Parcel = ParcelReference & {
@@ -12,6 +13,14 @@ export type Parcel = ParcelReference & {
   registeredAreaM2: number | null;
   geometry: MultiPolygon;
 };
+
+/** A parcel with what every spatial join needs, computed once. `point` is inside it. */
+export type LocatedParcel = { parcel: Parcel; bounds: Bounds; point: LatLon };
+
+export function locateParcel(parcel: Parcel): LocatedParcel {
+  const bounds = getGeometryBounds(parcel.geometry);
+  return { parcel, bounds, point: findInteriorPoint(parcel.geometry, bounds) };
+}
 
 export type ParcelArea = { areaM2: number; origin: 'registered' | 'measured' };
 

@@ -6,7 +6,10 @@ import { mapInTimeSlices } from './scheduling';
 /** Building one tree cannot be interrupted, and this many items fit in a time slice. */
 const MAX_ITEMS_PER_TREE = 2500;
 
-export type SpatialIndex<Item> = {
+/** A search tests every child of a node, so small results come faster than with the default 16. */
+export const TREE_NODE_SIZE = 6;
+
+type SpatialIndex<Item> = {
   /** Returns the items whose bounding box overlaps `bounds`. */
   findOverlapping(bounds: Bounds): Item[];
 };
@@ -18,7 +21,7 @@ export function createSpatialIndex<Item>(
   // Flatbush rejects an item count of 0.
   if (items.length === 0) return { findOverlapping: () => [] };
 
-  const tree = new Flatbush(items.length);
+  const tree = new Flatbush(items.length, TREE_NODE_SIZE);
   for (const item of items) {
     const { west, south, east, north } = getBounds(item);
     tree.add(west, south, east, north);
@@ -42,5 +45,11 @@ export async function createSpatialIndexInTimeSlices<Item>(
     (batch) => createSpatialIndex(batch, getBounds),
     signal,
   );
-  return { findOverlapping: (bounds) => indexes.flatMap((index) => index.findOverlapping(bounds)) };
+  return {
+    findOverlapping(bounds) {
+      let matches: Item[] = [];
+      for (const index of indexes) matches = matches.concat(index.findOverlapping(bounds));
+      return matches;
+    },
+  };
 }

@@ -1,11 +1,17 @@
-/** Returns lower-case words without accents or punctuation, for searching and sorting. */
-export function normalizeText(text: string): string {
-  return text
-    .toLowerCase()
+const NON_ASCII_REGEX = /[\u0080-\uffff]/;
+
+function removeAccents(lowerCaseText: string): string {
+  if (!NON_ASCII_REGEX.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replaceAll('œ', 'oe')
-    .replaceAll('æ', 'ae')
+    .replaceAll('æ', 'ae');
+}
+
+/** Returns lower-case words without accents or punctuation, for searching and sorting. */
+export function normalizeText(text: string): string {
+  return removeAccents(text.toLowerCase())
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 }

@@ -7,19 +7,30 @@ import type { Localization } from './localization';
 
 const OMISSION_CAUSES = ['skipped', 'superseded', 'unlocated'] as const;
 
+/** Interpolated in place of a value, to split a translation around it. No table contains it. */
+const VALUE_MARKER = '\0';
+
 export function describeRowCount(dataset: Dataset, count: number, { t }: Localization): string {
   return t(`prospectingData.rowCounts.${dataset}`, { count });
 }
 
+/** Like `describeRowAddress` for a whole list, where a call of `t` per row would dominate. */
+export function createRowAddressDescriber({ t }: Localization): (address: RowAddress) => string {
+  const values = { address: VALUE_MARKER, municipality: VALUE_MARKER };
+  const noneParts = t('prospectingData.address.none', values).split(VALUE_MARKER);
+  const nearNumberParts = t('prospectingData.address.nearNumber', values).split(VALUE_MARKER);
+  const nearLocalityParts = t('prospectingData.address.nearLocality', values).split(VALUE_MARKER);
+  return (address) => {
+    if (address.precision === 'municipality') return noneParts.join(address.municipality).trim();
+    const line = formatStreetAddress(address);
+    if (address.precision !== 'nearby') return line;
+    return (address.houseNumber === '' ? nearLocalityParts : nearNumberParts).join(line);
+  };
+}
+
 /** Returns the street line, never empty. A neighbour's address reads "Near 18 Rue Haute". */
-export function describeRowAddress(address: RowAddress, { t }: Localization): string {
-  if (address.precision === 'municipality') {
-    return t('prospectingData.address.none', { municipality: address.municipality }).trim();
-  }
-  const line = formatStreetAddress(address);
-  if (address.precision !== 'nearby') return line;
-  const key = address.houseNumber === '' ? 'nearLocality' : 'nearNumber';
-  return t(`prospectingData.address.${key}`, { address: line });
+export function describeRowAddress(address: RowAddress, localization: Localization): string {
+  return createRowAddressDescriber(localization)(address);
 }
 
 /** Names the precision, with the distance of a neighbour's address. */

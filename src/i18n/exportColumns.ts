@@ -15,7 +15,7 @@ import type {
   PermitRow,
   ProspectingRow,
 } from '../domain/prospecting/rows';
-import { describeConstructionPeriod, describeRowAddress } from './describeProspectingRows';
+import { createRowAddressDescriber, describeConstructionPeriod } from './describeProspectingRows';
 import type { Translations } from './en';
 import type { Localization } from './localization';
 
@@ -27,15 +27,19 @@ const COORDINATE_DECIMAL_COUNT = 6;
 const AS_LABELS = { returnObjects: true } as const;
 
 /** A spreadsheet reads `750560000E0012` as a number, and `75056-000-0E-0012` as text. */
+function hyphenateParcelId(id: string): string {
+  return `${id.slice(0, 5)}-${id.slice(5, 8)}-${id.slice(8, 10)}-${id.slice(10)}`;
+}
+
 function buildParcelIdsCell({ parcelIds }: ProspectingRow): CsvCell {
-  const value = parcelIds.join(', ');
-  return buildIdentifierCell(value, value.replace(/(\w{5})(\w{3})(\w{2})(\w{4})/g, '$1-$2-$3-$4'));
+  return buildIdentifierCell(parcelIds.join(', '), parcelIds.map(hyphenateParcelId).join(', '));
 }
 
 export function listAddressColumns(localization: Localization): ExportColumn<ProspectingRow>[] {
   const precisions = localization.t('prospectingData.precisions', AS_LABELS);
+  const describeAddress = createRowAddressDescriber(localization);
   return [
-    { key: 'address', getCell: ({ address }) => describeRowAddress(address, localization) },
+    { key: 'address', getCell: ({ address }) => describeAddress(address) },
     { key: 'postcode', getCell: ({ address }) => buildCodeCell(address.postcode) },
     { key: 'municipality', getCell: ({ address }) => address.municipality },
     { key: 'precision', getCell: ({ address }) => precisions[address.precision] },

@@ -9,13 +9,22 @@ export const MAX_CACHE_BYTES = 200_000_000;
 const EVICTION_TARGET_RATIO = 0.9;
 /** Deleting a file blocks JavaScript on the phone, so eviction yields between batches. */
 const EVICTION_BATCH_SIZE = 25;
-const INDEX_SAVE_DELAY_MS = 2000;
+export const INDEX_SAVE_DELAY_MS = 2000;
 
 const ROOT_DIRECTORY = 'cache';
 const INDEX_PATH = `${ROOT_DIRECTORY}/index.json`;
 
-/** `[key, sizeBytes]` pairs, least recently used first. */
-const indexSchema = z.array(z.tuple([z.string(), z.number()]));
+type IndexEntry = [key: string, sizeBytes: number];
+
+/** A zod tuple per entry takes several times as long as the rest of loading the index. */
+function isIndexEntry(value: unknown): value is IndexEntry {
+  return Array.isArray(value) && typeof value[0] === 'string' && typeof value[1] === 'number';
+}
+
+/** Least recently used first. */
+const indexSchema = z.custom<IndexEntry[]>(
+  (value) => Array.isArray(value) && value.every(isIndexEntry),
+);
 
 /** Tiles, parcels and planning PDFs under one size limit. A key is a relative path. */
 export type FileCache = {
@@ -35,7 +44,7 @@ function getEntryPath(key: string): string {
   return `${ROOT_DIRECTORY}/${key}`;
 }
 
-async function readIndex(files: FileSystem): Promise<[string, number][]> {
+async function readIndex(files: FileSystem): Promise<IndexEntry[]> {
   try {
     return indexSchema.parse(JSON.parse(await files.readText(INDEX_PATH)));
   } catch {
@@ -69,7 +78,7 @@ export function createFileCache(files: FileSystem, maxBytes = MAX_CACHE_BYTES): 
       }
       return operation();
     }
-    return queue.add(runAfterIndexLoad, { throwOnTimeout: true });
+    return queue.add(runAfterIndexLoad);
   }
 
   function saveIndex(): Promise<void> {

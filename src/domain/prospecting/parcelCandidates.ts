@@ -2,8 +2,7 @@
 import { getGeometryBounds, mergeBounds } from '../bounds';
 import { computeBuiltFootprint, type Building } from '../building';
 import type { Bounds } from '../geo';
-import { findInteriorPoint } from '../geometry';
-import { getParcelArea, type Parcel } from '../parcel';
+import { getParcelArea, locateParcel, type LocatedParcel, type Parcel } from '../parcel';
 import { mapInTimeSlices } from '../scheduling';
 import { createSpatialIndexInTimeSlices } from '../spatialIndex';
 import type { Sector, Zone } from '../zone';
@@ -11,17 +10,15 @@ import { splitZoneCodes, type ParcelFilters } from './filters';
 import type { Footprint, ParcelCandidate } from './rows';
 import { createZoneLocator } from './zoneLocator';
 
+function createCandidate(parcel: Parcel): ParcelCandidate {
+  const { bounds, point } = locateParcel(parcel);
+  return { parcel, bounds, point, area: getParcelArea(parcel), zone: null, footprint: null };
+}
+
 export function createCandidates(
   parcels: Parcel[],
   signal?: AbortSignal,
 ): Promise<ParcelCandidate[]> {
-  const createCandidate = (parcel: Parcel): ParcelCandidate => ({
-    parcel,
-    area: getParcelArea(parcel),
-    point: findInteriorPoint(parcel.geometry),
-    zone: null,
-    footprint: null,
-  });
   return mapInTimeSlices(parcels, createCandidate, signal);
 }
 
@@ -49,9 +46,8 @@ export async function assignFootprints(
     signal,
   );
 
-  function computeFootprint({ parcel, area }: ParcelCandidate): Footprint {
-    const nearbyBuildings = index.findOverlapping(getGeometryBounds(parcel.geometry));
-    const builtAreaM2 = computeBuiltFootprint(parcel.geometry, nearbyBuildings);
+  function computeFootprint({ parcel, bounds, area }: ParcelCandidate): Footprint {
+    const builtAreaM2 = computeBuiltFootprint(parcel.geometry, index.findOverlapping(bounds));
     // The registered area can be smaller than the drawn parcel, and so than its footprint.
     return {
       builtAreaM2,
@@ -88,11 +84,6 @@ export function filterByZone(
   });
 }
 
-export async function getParcelsBounds(
-  items: { parcel: Parcel }[],
-  signal?: AbortSignal,
-): Promise<Bounds> {
-  return mergeBounds(
-    await mapInTimeSlices(items, ({ parcel }) => getGeometryBounds(parcel.geometry), signal),
-  );
+export function getParcelsBounds(parcels: LocatedParcel[]): Bounds {
+  return mergeBounds(parcels.map(({ bounds }) => bounds));
 }

@@ -1,7 +1,7 @@
 import { getStreetSortKey } from '../address';
 import type { Diagnostic } from '../diagnostic';
 import type { LatLon } from '../geo';
-import type { Parcel, ParcelArea } from '../parcel';
+import type { LocatedParcel, Parcel, ParcelArea } from '../parcel';
 import { formatParcelLabel } from '../parcelReference';
 import { formatCitedParcel, formatPermitNumber, type Permit } from '../permit';
 import { normalizeText } from '../text';
@@ -42,10 +42,8 @@ export type DiagnosticRow = BaseRow & { dataset: 'diagnostics'; diagnostic: Diag
 export type PermitRow = BaseRow & { dataset: 'permits'; permit: Permit };
 export type ProspectingRow = ParcelRow | DiagnosticRow | PermitRow;
 
-/** A parcel on its way through the filters that run on the device. `point` is inside it. */
-export type ParcelCandidate = Pick<ParcelRow, 'parcel' | 'area' | 'zone' | 'footprint'> & {
-  point: LatLon;
-};
+/** A parcel on its way through the filters that run on the device. */
+export type ParcelCandidate = LocatedParcel & Pick<ParcelRow, 'area' | 'zone' | 'footprint'>;
 
 function buildStreetSortKey(address: RowAddress): string {
   const rank = address.precision === 'municipality' ? 1 : 0;
@@ -57,7 +55,10 @@ function buildSearchableText(address: RowAddress, details: string): string {
   return normalizeText(`${houseNumber} ${street} ${postcode} ${municipality} ${details}`);
 }
 
-export function buildParcelRow(candidate: ParcelCandidate, address: RowAddress): ParcelRow {
+export function buildParcelRow(
+  candidate: Omit<ParcelCandidate, 'bounds'>,
+  address: RowAddress,
+): ParcelRow {
   const { parcel, area, zone, footprint, point } = candidate;
   const details = `${parcel.id} ${formatParcelLabel(parcel)} ${zone?.code ?? ''}`;
   return {

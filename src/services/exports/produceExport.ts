@@ -5,7 +5,7 @@ import type { ExportOptions, ExportRequest, ExportStep } from '../../domain/expo
 import { encodePreviewTable } from '../../domain/exports/previewTable';
 import { yieldToEventLoop } from '../../domain/scheduling';
 import { listFileNameParts } from '../../i18n/describeExport';
-import { buildExportTable } from '../../i18n/exportTable';
+import { buildCellTable, describeCellTable, listCsvRecords } from '../../i18n/exportTable';
 import { composeProspectingList } from '../../pdf/prospectingList';
 import { renderPages } from '../../pdf/renderPages';
 import { getLocalization, type ServiceContext } from '../serviceContext';
@@ -32,11 +32,10 @@ export async function produceExport(
   }
 
   await beginStep('rows');
-  const table = await buildExportTable(request, localization, signal);
-  const csv = await encodeCsv(
-    [table.columns.map(({ title }) => title), ...table.rows.map(({ cells }) => cells)],
-    { format, language: localization.language, signal },
-  );
+  const cellTable = await buildCellTable(request, localization, signal);
+  const { language } = localization;
+  const csv = await encodeCsv(listCsvRecords(cellTable), { format, language, signal });
+  const table = await describeCellTable(cellTable, localization, signal);
   const preview = await encodePreviewTable(table, signal);
   const newRowCount = table.rows.filter(({ isNew }) => isNew).length;
   const comparison = previousExport

@@ -8,20 +8,17 @@ import { deduplicateRecords, EMPTY_RECORD_LIST } from '../../domain/batches';
 import { expandBounds } from '../../domain/bounds';
 import type { RecordList } from '../../domain/collections';
 import { ResultLimitError } from '../../domain/errors';
-import type { Bounds, LatLon } from '../../domain/geo';
-import type { Parcel } from '../../domain/parcel';
+import type { Bounds } from '../../domain/geo';
+import type { LocatedParcel } from '../../domain/parcel';
 import { MAX_COUNTS } from '../../domain/prospecting/limits';
 import { getParcelsBounds } from '../../domain/prospecting/parcelCandidates';
 import { yieldToEventLoop } from '../../domain/scheduling';
 import type { SearchContext } from './searchContext';
 
-/** `point` is inside `parcel`. */
-type LocatedParcel = { parcel: Parcel; point: LatLon };
-
 type LoadedMatcher = { matchAddresses: AddressMatcher; addresses: Address[]; skippedCount: number };
 
-async function getSearchBounds(parcels: LocatedParcel[], signal?: AbortSignal): Promise<Bounds> {
-  return expandBounds(await getParcelsBounds(parcels, signal), NEARBY_ADDRESS_RADIUS_M);
+function getSearchBounds(parcels: LocatedParcel[]): Bounds {
+  return expandBounds(getParcelsBounds(parcels), NEARBY_ADDRESS_RADIUS_M);
 }
 
 async function buildMatcher(
@@ -45,7 +42,7 @@ export async function loadAddressMatcherById(
   parcels: LocatedParcel[],
 ): Promise<LoadedMatcher> {
   if (parcels.length === 0) return buildMatcher(EMPTY_RECORD_LIST, EMPTY_RECORD_LIST);
-  const bounds = await getSearchBounds(parcels, signal);
+  const bounds = getSearchBounds(parcels);
   const parcelIds = parcels.map(({ parcel }) => parcel.id);
   const links = await sources.addresses.listLinksByParcelId(parcelIds, bounds, signal);
 
@@ -70,7 +67,7 @@ export async function loadAddressMatcher(
   parcels: LocatedParcel[],
 ): Promise<LoadedMatcher> {
   const { sources, signal } = context;
-  const bounds = await getSearchBounds(parcels, signal);
+  const bounds = getSearchBounds(parcels);
   try {
     const options = { maxCount: MAX_COUNTS.candidates, signal };
     const addresses = await sources.addresses.listAddresses(bounds, options);

@@ -63,7 +63,7 @@ async function addZones(
   { records, skippedCount }: CandidateList,
 ): Promise<CandidateList> {
   reportStep('zones');
-  const bounds = await getParcelsBounds(records, signal);
+  const bounds = getParcelsBounds(records);
   const zones = mergeRecordLists<Zone | Sector>(
     await Promise.all([
       sources.zones.listZones(bounds, { signal }),
@@ -82,7 +82,7 @@ async function loadBuildings(
   candidates: ParcelCandidate[],
   { maxBuiltRatio }: ParcelFilters,
 ): Promise<RecordList<Building> | null> {
-  const bounds = await getParcelsBounds(candidates, signal);
+  const bounds = getParcelsBounds(candidates);
   try {
     return await sources.parcels.listBuildings(bounds, { maxCount: MAX_COUNTS.buildings, signal });
   } catch (error) {
@@ -122,9 +122,12 @@ async function addAddresses(
   const getLocality = createLocalityResolver(extent, matcher.addresses);
 
   function buildRow(candidate: ParcelCandidate): ParcelRow {
-    const { parcel, point } = candidate;
+    const { parcel } = candidate;
     const locality = getLocality(parcel.inseeCode, parcel.municipality);
-    return buildParcelRow(candidate, toRowAddress(matcher.matchAddresses(parcel, point), locality));
+    return buildParcelRow(
+      candidate,
+      toRowAddress(matcher.matchAddresses(parcel, candidate), locality),
+    );
   }
 
   return {

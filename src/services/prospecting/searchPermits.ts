@@ -1,5 +1,6 @@
 import type { RecordList } from '../../domain/collections';
 import { getCityCode, isArrondissementCode } from '../../domain/inseeCode';
+import { locateParcel } from '../../domain/parcel';
 import type { Permit } from '../../domain/permit';
 import type { PermitFilters } from '../../domain/prospecting/filters';
 import { assertWithinLimit } from '../../domain/prospecting/limits';
@@ -57,11 +58,11 @@ async function buildRows(
   municipalityNames: Map<string, string>,
 ): Promise<RecordList<PermitRow>> {
   context.reportStep('addresses');
-  const unaddressedParcels = sites
-    .filter(({ permit }) => permit.street === '')
-    .flatMap(({ parcels: [parcel], position }) =>
-      parcel && position ? { parcel, point: position.point } : [],
-    );
+  const unaddressedParcels = await mapInTimeSlices(
+    sites.filter(({ permit }) => permit.street === '').flatMap(({ parcels }) => parcels[0] ?? []),
+    locateParcel,
+    context.signal,
+  );
   const { matchAddresses, skippedCount } = await loadAddressMatcherById(
     context,
     unaddressedParcels,

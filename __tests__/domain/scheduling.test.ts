@@ -1,0 +1,59 @@
+import { CancellationError } from '../../src/domain/errors';
+import { mapInTimeSlices, yieldToEventLoop } from '../../src/domain/scheduling';
+
+let nowMs = 0;
+
+beforeEach(async () => {
+  await yieldToEventLoop();
+  jest.spyOn(Date, 'now').mockImplementation(() => nowMs);
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Each item advances the simulated clock by 10 ms. */
+function runLoop(itemCount: number, signal?: AbortSignal): Promise<number[]> {
+  return mapInTimeSlices(Array(itemCount).fill(10), (stepMs) => (nowMs += stepMs), signal);
+}
+
+/** Returns the longest simulated time between two turns of the event loop. */
+async function findLongestBlock(work: () => Promise<unknown>): Promise<number> {
+  let turnStartMs = nowMs;
+  let longestBlockMs = 0;
+  let isDone = false;
+  void work().then(() => (isDone = true));
+  while (!isDone) {
+    await yieldToEventLoop();
+    longestBlockMs = Math.max(longestBlockMs, nowMs - turnStartMs);
+    turnStartMs = nowMs;
+  }
+  return longestBlockMs;
+}
+
+it('yields between consecutive loops that are each shorter than a slice', async () => {
+  const blockMs = await findLongestBlock(async () => {
+    for (let loopIndex = 0; loopIndex < 10; loopIndex++) await runLoop(2);
+  });
+
+  expect(blockMs).toBeLessThan(100);
+});
+
+it('does not run the slices of concurrent loops in one block', async () => {
+  const blockMs = await findLongestBlock(() =>
+    Promise.all([20, 20, 20, 20].map((count) => runLoop(count))),
+  );
+
+  expect(blockMs).toBeLessThan(100);
+});
+
+it('lets a short loop finish during a long one', async () => {
+  const loops = [runLoop(100), runLoop(10)];
+
+  const firstResults = await Promise.race(loops);
+  await Promise.all(loops);
+
+  expect(firstResults).toHaveLength(10);
+});
+
+it('rejects at the next slice once the signal is aborted', async () => {
+  await expect(runLoop(10, AbortSignal.abort())).rejects.toBeInstanceOf(CancellationError);
+});
