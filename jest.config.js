@@ -22,6 +22,9 @@ const transformIgnorePatterns = [
   `/node_modules/(?!${[...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES].join('|')})`,
 ];
 
+/** p-queue starts each task in a microtask, which must run although the timers are fake. */
+const fakeTimers = { doNotFake: ['queueMicrotask'] };
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -29,6 +32,7 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       transformIgnorePatterns,
+      fakeTimers,
     },
     {
       displayName: 'native',
@@ -37,6 +41,7 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupNative.ts'],
       transformIgnorePatterns,
+      fakeTimers,
     },
   ],
 };

@@ -10,10 +10,10 @@ import {
 const { bounds } = buildViewExtent(100);
 
 it.each([
-  ['10220', "code_dep='10' AND code_com='220'"],
-  ['75118', "code_dep='75' AND code_com='056' AND code_arr='118'"],
-  ['75056', "code_dep='75' AND code_com='056'"],
-  ['97611', "code_dep='97' AND code_com='611'"],
+  ['10220', "code_insee='10220' AND code_dep='10' AND code_com='220'"],
+  ['75118', "code_insee='75056' AND code_dep='75' AND code_com='056' AND code_arr='118'"],
+  ['75056', "code_insee='75056' AND code_dep='75' AND code_com='056'"],
+  ['97611', "code_insee='97611' AND code_dep='97' AND code_com='611'"],
 ])('selects municipality %s by its cadastre columns', async (inseeCode, expectedFilter) => {
   const { sources, requests } = await startProspectingServer({});
 

@@ -7,6 +7,7 @@ export type ReceivedRequest = {
   method: string;
   /** Starts with the provider's host, such as `/data.geopf.fr/wfs/ows`. */
   path: string;
+  /** `CQL_FILTER` also holds a filter that was sent in the body. */
   params: Record<string, string>;
   headers: IncomingHttpHeaders;
   body: string;
@@ -32,12 +33,15 @@ export async function startProviderServer(
   const requests: ReceivedRequest[] = [];
   const server = createServer(async (message, response) => {
     const url = new URL(message.url, 'http://127.0.0.1');
+    const requestBody = await text(message);
+    const postedFilter = new URLSearchParams(requestBody).get('cql_filter');
+    if (postedFilter) url.searchParams.set('CQL_FILTER', postedFilter);
     const request = {
       method: message.method,
       path: url.pathname,
       params: Object.fromEntries(url.searchParams),
       headers: message.headers,
-      body: await text(message),
+      body: requestBody,
     };
     requests.push(request);
     const reply = await getReply(request, requests.length - 1);

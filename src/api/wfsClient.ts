@@ -55,7 +55,7 @@ const pageSchema = z.object({
 function buildRequest(
   layer: WfsLayer<unknown>,
   filter: string,
-  { startIndex, count }: { startIndex: number; count: number },
+  { startIndex, count, sortBy }: { startIndex: number; count: number; sortBy?: string },
 ): HttpRequest {
   const request = { source: layer.source, endpoint: 'wfs' } as const;
   const params = {
@@ -67,11 +67,12 @@ function buildRequest(
     SRSNAME: 'EPSG:4326',
     PROPERTYNAME: layer.propertyNames.join(','),
     COUNT: String(count),
-    ...(layer.sortBy && { SORTBY: layer.sortBy }),
+    ...(sortBy && { SORTBY: sortBy }),
     ...(startIndex > 0 && { STARTINDEX: String(startIndex) }),
   };
   const content = encodeQuery({ cql_filter: filter });
-  if (content.length <= MAX_GET_FILTER_LENGTH) {
+  // IGN's own client sends `SRID=` geometries only in a body.
+  if (content.length <= MAX_GET_FILTER_LENGTH && !filter.includes('SRID=')) {
     return { ...request, path: '/ows', params: { ...params, CQL_FILTER: filter } };
   }
   if (content.length > MAX_POST_FILTER_LENGTH) {
@@ -89,12 +90,15 @@ export function createWfsClient(http: HttpClient): WfsClient {
       const { maxCount = PAGE_SIZE, signal } = options;
       const parseFeature = (feature: WfsFeature | null): Item | null =>
         feature && layer.parseFeature(feature);
+      // Sorting a national layer has a cost, so it is requested only where paging needs it.
+      const sortBy = maxCount > PAGE_SIZE ? layer.sortBy : undefined;
       let records: Item[] = [];
       let receivedCount = 0;
       while (true) {
         const request = buildRequest(layer, filter, {
           startIndex: receivedCount,
           count: PAGE_SIZE,
+          sortBy,
         });
         const { features, numberMatched } = await http.fetchJson(
           { ...request, signal },

@@ -57,7 +57,7 @@ export function describeConstructionPeriod(
 
 /** Returns one sentence for each thing that `result` leaves out. */
 export function describeOmissions(
-  { rows, omittedCounts }: ReadyResult,
+  { rows, omittedCounts, lacksAddressLinks }: ReadyResult,
   { t }: Localization,
 ): string[] {
   const sentences: string[] = [];
@@ -66,7 +66,9 @@ export function describeOmissions(
     if (count > 0) sentences.push(t(`prospectingData.omissions.${cause}`, { count }));
   }
   const [firstRow] = rows;
-  if (firstRow?.dataset === 'parcels' && !firstRow.footprint)
+  if (firstRow?.dataset === 'parcels' && !firstRow.footprint) {
     sentences.push(t('prospectingData.omissions.footprints'));
+  }
+  if (lacksAddressLinks) sentences.push(t('prospectingData.omissions.addressLinks'));
   return sentences;
 }

@@ -59,7 +59,7 @@ it('names each step before the result', async () => {
 
   await prospecting.runSearch(PERMIT_QUERY);
 
-  expect(steps).toEqual(['permits', 'citedParcels', 'geocoding', 'addresses', 'ready']);
+  expect(steps).toEqual(['permits', 'geocoding', 'citedParcels', 'addresses', 'ready']);
 });
 
 it('reuses a result under another sort, after a visit to another dataset', async () => {

@@ -196,7 +196,7 @@ it('counts a malformed parcel as skipped', async () => {
   expect((await runQuery('parcels')).omittedCounts.skipped).toBe(1);
 });
 
-it.each(['zone_urba', 'batiment', 'ban', 'lien_adresse_parcelle'])(
+it.each(['zone_urba', 'batiment', 'ban'])(
   'fails rather than list parcels without layer %s',
   async (layerName) => {
     const { runQuery } = await startProspectingServer({
@@ -216,4 +216,13 @@ it.each([
   const query = getRowCountQuery(context, 'parcels', buildMunicipalityExtent(), filters);
 
   expect(await context.queryClient.fetchQuery(query)).toBe(expectedCount);
+});
+
+it('lists parcels, and says so, when the link layer is refused', async () => {
+  const { runQuery } = await startProspectingServer({
+    parcelle,
+    lien_adresse_parcelle: () => ({ status: 400 }),
+  });
+
+  expect(await runQuery('parcels', {})).toMatchObject({ status: 'ready', lacksAddressLinks: true });
 });

@@ -1,3 +1,4 @@
+import { expandBounds, isPointInBounds } from '../bounds';
 import { groupByKey } from '../collections';
 import type { LatLon } from '../geo';
 import { computeBoundaryDistance, findInteriorPoint } from '../geometry';
@@ -12,6 +13,7 @@ import {
   type RowAddress,
 } from './rowAddress';
 import type { RowPosition } from './rows';
+import { getExtentBounds, type SearchExtent } from './searchExtent';
 
 /** Farther from the declared address, a parcel only shares its number with the cited one. */
 const MAX_PARCEL_DISTANCE_M = 500;
@@ -59,6 +61,22 @@ function getPosition(
   return addressPoint ? { point: addressPoint, isApproximate: true } : null;
 }
 
+/** Drops the permits whose address is far outside `extent`, so that their parcels are not requested. */
+export function selectPermitsNear(
+  extent: SearchExtent,
+  permits: Permit[],
+  findMatch: (permit: Permit) => GeocodedAddress | null,
+): Permit[] {
+  if (extent.kind === 'municipality') return permits;
+  const bounds = expandBounds(getExtentBounds(extent), MAX_PARCEL_DISTANCE_M);
+  return permits.filter((permit) => {
+    const match = findMatch(permit);
+    // The point of a whole street, or of a weak match, can be far from the site.
+    const isReliable = match && match.houseNumber !== '' && match.score >= MIN_STREET_REPAIR_SCORE;
+    return !isReliable || isPointInBounds(match.point, bounds);
+  });
+}
+
 /** Returns a function that positions a permit by its parcels among `parcels`, then by its address. */
 export function createSiteLocator(
   parcels: Parcel[],
@@ -90,10 +108,12 @@ export function getDeclaredAddress(
   { permit, geocodedAddress }: PermitSite,
   locality: Locality,
 ): RowAddress {
+  // Applicants sometimes declare the INSEE code as the postcode.
+  const declaredPostcode = permit.postcode === permit.inseeCode ? '' : permit.postcode;
   const match =
     geocodedAddress && geocodedAddress.score >= MIN_STREET_REPAIR_SCORE ? geocodedAddress : null;
   return buildRowAddress(
     { houseNumber: permit.houseNumber, street: match?.street ?? permit.street },
-    { ...locality, postcode: match?.postcode || permit.postcode || locality.postcode },
+    { ...locality, postcode: match?.postcode || declaredPostcode || locality.postcode },
   );
 }

@@ -17,7 +17,7 @@ export type SearchStep =
 const STEPS: Record<Dataset, SearchStep[]> = {
   parcels: ['counting', 'parcels', 'zones', 'buildings', 'footprints', 'addresses'],
   diagnostics: ['counting', 'diagnostics', 'geocoding'],
-  permits: ['permits', 'citedParcels', 'geocoding', 'addresses'],
+  permits: ['permits', 'geocoding', 'citedParcels', 'addresses'],
 };
 
 /** `progress` covers the whole search, from 0 to 1. */
@@ -38,6 +38,8 @@ export type ReadyResult = {
   /** Unsorted: see `sortRows`. */
   rows: ProspectingRow[];
   omittedCounts: OmittedCounts;
+  /** True when some parcels' own addresses can be listed as nearby ones. */
+  lacksAddressLinks?: boolean;
   /** An ISO timestamp. */
   retrievedAt: string;
 };

@@ -30,6 +30,8 @@ export const prospectingData = {
       '{{count, integer}} record could not be located and is not listed. Search the whole municipality to see it.',
     unlocated_other:
       '{{count, integer}} records could not be located and are not listed. Search the whole municipality to see them.',
+    addressLinks:
+      'An address service is unavailable, so more addresses than usual are only nearby.',
     footprints:
       'This area has too many buildings to measure footprints. Search a smaller one to see them.',
   },

@@ -33,6 +33,8 @@ export const prospectingData: Translations['prospectingData'] = {
       '{{count, integer}} dossier non localisé n’est pas listé. Cherchez sur toute la commune pour le voir.',
     unlocated_other:
       '{{count, integer}} dossiers non localisés ne sont pas listés. Cherchez sur toute la commune pour les voir.',
+    addressLinks:
+      'Un service d’adresses est indisponible : les adresses sont moins précises que d’habitude.',
     footprints:
       'Ce secteur compte trop de bâtiments pour calculer les emprises. Réduisez-le pour les afficher.',
   },
@@ -91,8 +93,8 @@ export const prospectingData: Translations['prospectingData'] = {
   },
   permitStatuses: {
     granted: 'Autorisé',
-    started: 'Commencé',
-    completed: 'Terminé',
+    started: 'Chantier ouvert',
+    completed: 'Achevé',
     cancelled: 'Annulé',
   },
   projectTypes: { newBuilding: 'Construction neuve', existingBuilding: 'Travaux sur existant' },

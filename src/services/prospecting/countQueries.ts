@@ -49,8 +49,9 @@ export function getRowCountQuery(
     queryKey: ['prospectingRowCount', dataset, extent, filters],
     async queryFn() {
       if (dataset === 'permits' || !isRunnable(extent, filters)) return null;
-      if (dataset === 'parcels')
+      if (dataset === 'parcels') {
         return getExactCount(await fetchParcelCountRange(context, extent, filters));
+      }
       const counts = await context.queryClient.fetchQuery(
         getEnergyClassCountsQuery(context, extent, filters),
       );

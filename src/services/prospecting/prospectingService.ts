@@ -57,8 +57,9 @@ export function createProspectingService(context: ServiceContext): ProspectingSe
         signal,
         onProgress: (progress) => setState({ status: 'loading', ...progress }),
       });
-      if (!signal.aborted)
+      if (!signal.aborted) {
         cachedResults.set(query.dataset, { resultKey, result, completedAt: new Date() });
+      }
       setState(result);
     } catch (error) {
       setState({ status: 'failed', failure: toFailure(error) });

@@ -54,8 +54,9 @@ export async function runProspectingQuery(
       return { status: 'overLimit', limit: error.limit, matchCount: error.matchCount };
     }
     // A download that could not be counted beforehand.
-    if (error instanceof ResultLimitError)
+    if (error instanceof ResultLimitError) {
       return { status: 'overLimit', limit: 'candidates', matchCount: null };
+    }
     throw error;
   }
 }

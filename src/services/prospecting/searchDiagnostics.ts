@@ -12,6 +12,7 @@ import {
 import type { DiagnosticFilters } from '../../domain/prospecting/filters';
 import { assertWithinLimit, MAX_COUNTS, type Limit } from '../../domain/prospecting/limits';
 import { isOverseasCode } from '../../domain/prospecting/municipalityCodes';
+import { createLocalityResolver } from '../../domain/prospecting/locality';
 import { buildReadyResult, type ReadyResult } from '../../domain/prospecting/result';
 import {
   buildDiagnosticRow,
@@ -98,6 +99,7 @@ async function buildRows(
   extent: SearchExtent,
 ): Promise<DiagnosticRow[]> {
   const addresses = diagnostics.map(({ address }) => address);
+  const getLocality = createLocalityResolver(extent, addresses);
   const findMatch = isOverseas(extent) ? await geocodeAddresses(context, addresses) : null;
 
   function getPosition({ address, point }: Diagnostic): RowPosition | null {
@@ -106,11 +108,17 @@ async function buildRows(
     return match && { point: match.point, isApproximate: match.houseNumber === '' };
   }
 
-  return mapInTimeSlices(
-    diagnostics,
-    (diagnostic) => buildDiagnosticRow(diagnostic, getPosition(diagnostic)),
-    context.signal,
-  );
+  function buildRow(diagnostic: Diagnostic): DiagnosticRow {
+    const { address } = diagnostic;
+    const locality =
+      address.municipality === '' ? getLocality(address.inseeCode, address.inseeCode) : null;
+    return buildDiagnosticRow(
+      { ...diagnostic, address: { ...address, ...locality } },
+      getPosition(diagnostic),
+    );
+  }
+
+  return mapInTimeSlices(diagnostics, buildRow, context.signal);
 }
 
 export async function searchDiagnostics(
@@ -122,8 +130,9 @@ export async function searchDiagnostics(
   const diagnostics = removeSupersededDiagnostics(records);
   const omittedCounts = { skipped: skippedCount, superseded: records.length - diagnostics.length };
   const rows = await buildRows(context, diagnostics, extent);
-  if (extent.kind === 'municipality' || !isOverseas(extent))
+  if (extent.kind === 'municipality' || !isOverseas(extent)) {
     return buildReadyResult(rows, omittedCounts);
+  }
 
   const { items, unlocatedCount } = selectInExtent(rows, extent);
   return buildReadyResult(items, { ...omittedCounts, unlocated: unlocatedCount });

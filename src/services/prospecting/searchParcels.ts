@@ -39,8 +39,9 @@ async function loadCandidates(
   reportStep('counting');
   const countRange = await fetchParcelCountRange(context, extent, filters);
   if (countRange) {
-    if (countRange.minCount > MAX_COUNTS.rows)
+    if (countRange.minCount > MAX_COUNTS.rows) {
       throw new LimitExceededError('rows', getExactCount(countRange));
+    }
     assertWithinLimit('candidates', countRange.maxCount);
   }
 
@@ -111,12 +112,12 @@ async function addFootprints(
   };
 }
 
-async function addAddresses(
+async function buildAddressedRows(
   context: SearchContext,
   { records, skippedCount }: CandidateList,
   extent: SearchExtent,
-): Promise<RecordList<ParcelRow>> {
-  if (records.length === 0) return { records: [], skippedCount };
+): Promise<ProspectingResult> {
+  if (records.length === 0) return buildReadyResult([], { skipped: skippedCount });
   context.reportStep('addresses');
   const matcher = await loadAddressMatcher(context, records);
   const getLocality = createLocalityResolver(extent, matcher.addresses);
@@ -130,10 +131,9 @@ async function addAddresses(
     );
   }
 
-  return {
-    records: await mapInTimeSlices(records, buildRow, context.signal),
-    skippedCount: skippedCount + matcher.skippedCount,
-  };
+  const rows = await mapInTimeSlices(records, buildRow, context.signal);
+  const result = buildReadyResult(rows, { skipped: skippedCount + matcher.skippedCount });
+  return { ...result, lacksAddressLinks: !matcher.hasLinks };
 }
 
 /** Tests the parcels rather than the reply, which includes the zones of neighbouring communes. */
@@ -142,8 +142,9 @@ function findMissingZoning(
   filters: ParcelFilters,
 ): ProspectingResult | null {
   if (!hasZoneFilter(filters)) return null;
-  if (candidates.every(({ zone }) => zone === null))
+  if (candidates.every(({ zone }) => zone === null)) {
     return { status: 'noZoning', reason: 'unpublished' };
+  }
   if (filters.zoneTypes && candidates.every(({ zone }) => zone?.kind !== 'zone')) {
     return { status: 'noZoning', reason: 'carteCommunale' };
   }
@@ -156,8 +157,9 @@ export async function searchParcels(
   filters: ParcelFilters,
 ): Promise<ProspectingResult> {
   let candidates = await loadCandidates(context, extent, filters);
-  if (candidates.records.length === 0)
+  if (candidates.records.length === 0) {
     return buildReadyResult([], { skipped: candidates.skippedCount });
+  }
 
   candidates = await addZones(context, candidates);
   const missingZoning = findMissingZoning(candidates.records, filters);
@@ -168,6 +170,5 @@ export async function searchParcels(
   candidates = await addFootprints(context, candidates, filters);
   assertWithinLimit('rows', candidates.records.length);
 
-  const rows = await addAddresses(context, candidates, extent);
-  return buildReadyResult(rows.records, { skipped: rows.skippedCount });
+  return buildAddressedRows(context, candidates, extent);
 }

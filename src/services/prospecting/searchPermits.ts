@@ -8,6 +8,7 @@ import { createLocalityResolver } from '../../domain/prospecting/locality';
 import {
   createSiteLocator,
   getDeclaredAddress,
+  selectPermitsNear,
   type PermitSite,
 } from '../../domain/prospecting/permitSite';
 import { buildReadyResult, type ReadyResult } from '../../domain/prospecting/result';
@@ -23,17 +24,20 @@ import type { SearchContext } from './searchContext';
 
 async function locateSites(
   context: SearchContext,
-  permits: Permit[],
+  allPermits: Permit[],
+  extent: SearchExtent,
 ): Promise<RecordList<PermitSite>> {
   const { sources, signal, reportStep } = context;
+  // Every address is geocoded, since the match also repairs a truncated street name.
+  const findMatch = await geocodeAddresses(context, allPermits);
+  const permits = selectPermitsNear(extent, allPermits, findMatch);
+
   reportStep('citedParcels');
   const references = permits.flatMap(({ inseeCode, citedParcels }) =>
     citedParcels.map(({ section, number }) => ({ inseeCode, section, number })),
   );
   const parcels = await sources.parcels.listParcelsByNumber(references, signal);
   const locateSite = createSiteLocator(parcels.records);
-  // Every address is geocoded, since the match also repairs a truncated street name.
-  const findMatch = await geocodeAddresses(context, permits);
   const records = await mapInTimeSlices(
     permits,
     (permit) => locateSite(permit, findMatch(permit)),
@@ -93,7 +97,7 @@ export async function searchPermits(
 ): Promise<ReadyResult> {
   context.reportStep('permits');
   const permits = await loadPermits(context, extent, filters);
-  const sites = await locateSites(context, permits.records);
+  const sites = await locateSites(context, permits.records, extent);
   const { items, unlocatedCount } =
     extent.kind === 'municipality'
       ? selectInMunicipality(sites.records, extent.municipality.inseeCode)
