@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createMemoryDevice } from '../../dev/fakes/memoryDevice';
-import { StorageError } from '../../src/domain/errors';
+import { StorageError, StoreLimitError } from '../../src/domain/errors';
 import { createPersistedStore } from '../../src/storage/persistedStore';
 import { defineListFormat, defineObjectFormat } from '../../src/storage/storeFormat';
 
@@ -88,4 +88,11 @@ it('refuses to overwrite a value that it could not read', async () => {
 
   await expect(store.update(() => [])).rejects.toThrow(StorageError);
   expect(storedValues.get('test')).toBe('{"version":1,"data":[1]}');
+});
+
+it('refuses a value that Android could not read back', async () => {
+  const { store } = await loadTestStore('{"version":1,"data":[1]}');
+
+  await expect(store.update(() => Array(1_000_000).fill(1))).rejects.toThrow(StoreLimitError);
+  expect(store.getState()).toEqual([1]);
 });

@@ -58,6 +58,15 @@ export class StorageError extends Error {
   }
 }
 
+/** A store would grow beyond what the device can read back. */
+export class StoreLimitError extends Error {
+  override readonly name = 'StoreLimitError';
+
+  constructor(key: string, length: number, maxLength: number) {
+    super(`The value of "${key}" must have at most ${maxLength} characters, received ${length}`);
+  }
+}
+
 /** A record names a file that no longer exists. */
 export class MissingFileError extends Error {
   override readonly name = 'MissingFileError';

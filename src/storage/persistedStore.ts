@@ -1,6 +1,6 @@
 import PQueue from 'p-queue';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { StorageError } from '../domain/errors';
+import { StorageError, StoreLimitError } from '../domain/errors';
 import type { KeyValueStorage } from '../platform/device';
 import { decodeState, encodeState, type StoreFormat } from './storeFormat';
 
@@ -16,7 +16,7 @@ export type PersistedStore<State> = ReadableStore<State> & {
   load(): Promise<void>;
   /**
    * Shows the change at once and resolves when it is stored. A failed write undoes the change and
-   * rejects with a `StorageError`. `updater` must be pure, because it runs more than once.
+   * rejects with a `StorageError` or a `StoreLimitError`. `updater` must be pure: it runs twice.
    */
   update(updater: Updater<State>): Promise<void>;
 };
@@ -69,7 +69,7 @@ export function createPersistedStore<State>(
     } catch (error) {
       pendingUpdaters.shift();
       recomputeState();
-      throw new StorageError(format.key, error);
+      throw error instanceof StoreLimitError ? error : new StorageError(format.key, error);
     }
   }
 

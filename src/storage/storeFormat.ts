@@ -1,4 +1,8 @@
 import { z } from 'zod';
+import { StoreLimitError } from '../domain/errors';
+
+/** Android writes a value above 2 MB without an error, but cannot read it again. */
+const MAX_VALUE_LENGTH = 1_800_000;
 
 /** `isIntact` is false when part of the stored value is missing from `state`. */
 type DecodedState<State> = { state: State; isIntact: boolean };
@@ -21,7 +25,11 @@ function getCurrentVersion(format: StoreFormat<unknown>): number {
 }
 
 export function encodeState<State>(format: StoreFormat<State>, state: State): string {
-  return JSON.stringify({ version: getCurrentVersion(format), data: state });
+  const text = JSON.stringify({ version: getCurrentVersion(format), data: state });
+  if (text.length > MAX_VALUE_LENGTH) {
+    throw new StoreLimitError(format.key, text.length, MAX_VALUE_LENGTH);
+  }
+  return text;
 }
 
 export function decodeState<State>(format: StoreFormat<State>, text: string): DecodedState<State> {

@@ -29,6 +29,11 @@ export const failures = {
     message: 'Free some space on this device, then try again. Nothing was lost.',
     summary: 'Could not save. Free some space on this device',
   },
+  storeLimit: {
+    title: 'This list is full',
+    message: 'Delete some of its items, then try again. Nothing was lost.',
+    summary: 'This list is full. Delete some of its items',
+  },
   missingFile: {
     title: 'File missing',
     message: 'This file is no longer on this device.',

@@ -31,6 +31,11 @@ export const failures: Translations['failures'] = {
     message: 'Libérez de l’espace sur cet appareil, puis réessayez. Rien n’a été perdu.',
     summary: 'Enregistrement impossible. Libérez de l’espace sur cet appareil',
   },
+  storeLimit: {
+    title: 'Cette liste est pleine',
+    message: 'Supprimez-en des éléments, puis réessayez. Rien n’a été perdu.',
+    summary: 'Cette liste est pleine. Supprimez-en des éléments',
+  },
   missingFile: {
     title: 'Fichier introuvable',
     message: 'Ce fichier n’est plus sur cet appareil.',
