@@ -92,12 +92,16 @@ export async function summarizeLandValue(
     .sort(compareByDistance);
   const sampledTransactions = nearbyTransactions.map((nearby) => nearby.transaction);
   await yieldToEventLoop();
+  const medians = computeMedianPrices(sampledTransactions);
+  await yieldToEventLoop();
+  const yearlyMedians = computeYearlyMedianPrices(sampledTransactions);
+  await yieldToEventLoop();
   return {
     ...scope,
     parcelTransactions: selectParcelTransactions(transactions, scope.parcelId),
     nearbyTransactions,
-    medians: computeMedianPrices(sampledTransactions),
-    yearlyMedians: computeYearlyMedianPrices(sampledTransactions),
+    medians,
+    yearlyMedians,
     latestDate: findLatestDate(transactions),
   };
 }

@@ -64,6 +64,12 @@ export async function layOutMapFigure(
   const imageUri = await encodeDataUri(image, signal);
   const layers = await renderFeatures(features.filter(({ kind }) => kind !== 'marker'));
   const markers = await renderFeatures(features.filter(({ kind }) => kind === 'marker'));
+  const shapeLayers = await mapInTimeSlices(shapes, (shape) => renderShape(shape, frame), signal);
+  const shapeMarkers = await mapInTimeSlices(
+    [...shapes.entries()],
+    ([index, shape]) => renderShapeMarker(shape, index, frame) ?? [],
+    signal,
+  );
   const parcelOptions = { overlays, isFilled: isParcelFilled, isLabeled: isParcelLabeled };
 
   // The nested SVG clips its content to the frame.
@@ -74,10 +80,10 @@ export async function layOutMapFigure(
         href="${imageUri}" />
       ${layers}
       ${renderSelectedParcel(parcel, frame, parcelOptions)}
-      ${shapes.map((shape) => renderShape(shape, frame))}
+      ${shapeLayers}
       ${overlays.map((overlay) => overlay.content)}
       ${markers}
-      ${shapes.flatMap((shape, index) => renderShapeMarker(shape, index, frame) ?? [])}
+      ${shapeMarkers.flat()}
     </svg>
     <rect width="${widthMm}" height="${heightMm}" fill="none"
       stroke="${colors.navy}" stroke-width="0.25" />`;

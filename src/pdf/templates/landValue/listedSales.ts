@@ -23,7 +23,8 @@ export function listNearestSales(sales: NearbyTransaction[]): ListedSale[] {
 
 /** Returns the distance of the last listed sale, or null when every sale is listed. */
 export function getCutoffDistance(report: LandValueReport): number | null {
-  if (report.status === 'notCovered' || report.nearbyTransactions.length <= MAX_LISTED_SALE_COUNT)
+  if (report.status === 'notCovered' || report.nearbyTransactions.length <= MAX_LISTED_SALE_COUNT) {
     return null;
+  }
   return report.nearbyTransactions[MAX_LISTED_SALE_COUNT - 1]?.distanceM ?? null;
 }

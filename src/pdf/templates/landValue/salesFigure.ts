@@ -3,6 +3,7 @@ import { deduplicateByKey } from '../../../domain/collections';
 import type { LatLon } from '../../../domain/geo';
 import { findInteriorPoint } from '../../../domain/geometry';
 import { LAND_VALUE_RADIUS_M, type NearbyTransaction } from '../../../domain/landValue';
+import { mapInTimeSlices } from '../../../domain/scheduling';
 import { colors, selectionStyle } from '../../../theme';
 import type { Block } from '../../blocks/block';
 import type { LegendItem } from '../../blocks/legend';
@@ -64,8 +65,9 @@ async function listMarkerFeatures({
     { kind: 'marker', position, label, color: colors.accent },
   ]);
   const label = numberedSales.find(({ isOnParcel }) => isOnParcel)?.label;
-  if (label)
+  if (label) {
     features.push({ kind: 'marker', position: parcelPosition, label, color: selectionStyle.color });
+  }
   return features;
 }
 
@@ -76,7 +78,7 @@ export async function buildSalesFigure(
   const { t, formatDistance } = subject.localization;
   const { map, center, radiusM, sales, numberedSales } = figure;
   const color = colors.accent;
-  const positions = deduplicateByKey(sales, getLocationKey).map(({ point }) =>
+  const positions = await mapInTimeSlices(deduplicateByKey(sales, getLocationKey), ({ point }) =>
     projectToFrame(point, map.frame),
   );
   const legendItems: LegendItem[] = [

@@ -67,8 +67,9 @@ function describeSubdivisions(subdivisions: FiscalSubdivision[], localization: L
 
 function describeLandUse(landUse: LastSaleLandUse, localization: Localization): Cell {
   const { t, formatDate } = localization;
-  if (landUse.status === 'notCovered')
+  if (landUse.status === 'notCovered') {
     return { text: t('common.notCovered'), detail: t('transactions.notCovered') };
+  }
   if (landUse.status !== 'known') return t('common.noData');
   return {
     text: joinDetails(

@@ -42,8 +42,9 @@ function buildFootprintCard(
 ): KeyFigure {
   const { t, formatLandArea } = localization;
   const label = t('matrix.builtFootprint');
-  if (builtFootprint.status === 'notVerified')
+  if (builtFootprint.status === 'notVerified') {
     return { label, value: MISSING_VALUE, detail: t('common.notVerified') };
+  }
   const { totalM2 } = builtFootprint.value;
   if (totalM2 === 0) return { label, value: MISSING_VALUE, detail: t('matrix.noneOnPlan') };
   const share = describeShare(totalM2 / measuredAreaM2, localization);

@@ -27,8 +27,9 @@ const MUTED_COLORS = { text: colors.textMuted };
 
 export function buildHazardCard({ summary }: RiskReport, { t }: Localization): KeyFigure {
   const label = t('risks.extract.atAddress');
-  if (summary.status === 'notVerified')
+  if (summary.status === 'notVerified') {
     return { label, value: MISSING_VALUE, detail: t('common.noData') };
+  }
   const count = countConcerningHazards(summary.value);
   const unknownCount = selectHazards(summary.value, 'notEstablished').length;
   return {

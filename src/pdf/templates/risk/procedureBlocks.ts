@@ -91,8 +91,9 @@ export function buildDisasterOrderBlocks(
 ): Block[] {
   const { t } = localization;
   const heading = { kind: 'heading', text: t('risks.extract.disasterOrders') } as const;
-  if (disasterOrders.status === 'notVerified')
+  if (disasterOrders.status === 'notVerified') {
     return [heading, { kind: 'note', tone: 'warning', text: t('pdf.notVerified') }];
+  }
   const orders = disasterOrders.value;
   if (orders.length === 0) return [heading, { kind: 'note', text: t('common.noData') }];
   return [

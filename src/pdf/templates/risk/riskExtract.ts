@@ -25,8 +25,9 @@ function listZonings(report: RiskReport, { t }: Localization): Zoning[] {
     level: Verifiable<Level | null>,
     describeValue: (value: Level) => ZoningLevel,
   ): ZoningLevel {
-    if (level.status === 'notVerified')
+    if (level.status === 'notVerified') {
       return { value: MISSING_VALUE, detail: t('common.notVerified') };
+    }
     if (level.value === null) return { value: MISSING_VALUE, detail: t('common.noData') };
     return describeValue(level.value);
   }

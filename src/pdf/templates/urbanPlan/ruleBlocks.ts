@@ -23,8 +23,9 @@ export function buildRuleCard(
 ): KeyFigure {
   const label = t(`urbanPlan.extract.${section}.card`);
   const rules = report[section];
-  if (rules.status === 'notVerified')
+  if (rules.status === 'notVerified') {
     return { label, value: MISSING_VALUE, detail: t('common.notVerified') };
+  }
   if (rules.value.length === 0) {
     return { label, value: MISSING_VALUE, detail: t('urbanPlan.extract.nonePublished') };
   }

@@ -48,10 +48,12 @@ function buildZoningCard(zoning: ParcelZoning, localization: Localization): KeyF
 
 function buildPlanCard({ plans }: UrbanPlanReport, { t, formatDate }: Localization): KeyFigure {
   const label = t('urbanPlan.extract.plan');
-  if (plans.status === 'notVerified')
+  if (plans.status === 'notVerified') {
     return { label, value: MISSING_VALUE, detail: t('common.notVerified') };
-  if (plans.value.length === 0)
+  }
+  if (plans.value.length === 0) {
     return { label, value: MISSING_VALUE, detail: t('urbanPlan.tile.nothingPublished') };
+  }
   const dates = plans.value.map(({ approvalDate }) =>
     approvalDate
       ? t('urbanPlan.extract.planDate', { date: formatDate(approvalDate, 'numeric') })

@@ -77,8 +77,9 @@ export function buildZoneFigure(
     for (const { geometry, code } of polygons) {
       const labelArea =
         code === enclosingCode ? addHoles(geometry, subject.parcel.geometry) : geometry;
-      if (subject.baseMap === 'satellite')
+      if (subject.baseMap === 'satellite') {
         areas.unshift({ kind: 'area', geometry, style: UNDERLAY_STYLE });
+      }
       areas.push({ kind: 'area', geometry, style });
       labels.push({ kind: 'label', geometry: labelArea, text: code, ...LABEL_STYLE });
     }
