@@ -34,6 +34,7 @@ module.exports = defineConfig([
   {
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      curly: ['error', 'multi-line'],
       'no-empty': 'error',
       'no-nested-ternary': 'error',
       // TypeScript checks imported names, and these rules parse every imported package again.

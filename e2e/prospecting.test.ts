@@ -15,7 +15,7 @@ async function openDataset(app: Driver, tab: string, preset: string): Promise<vo
   await app.press(tab, 'tab');
   await app.press(preset, 'checkbox');
   await app.press('Choose a municipality');
-  await app.fill('Name, postcode or INSEE code', 'valmery');
+  await app.fill('Name or code', 'valmery');
   await app.press('Valmery');
 }
 

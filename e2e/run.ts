@@ -15,8 +15,9 @@ async function runTests(filters: string[]): Promise<number> {
     .filter((name) => name.endsWith('.test.ts'))
     .filter((name) => filters.length === 0 || filters.some((filter) => name.includes(filter)))
     .map((name) => path.join(__dirname, name));
-  if (testPaths.length === 0)
+  if (testPaths.length === 0) {
     throw new Error(`No test file matches the filters "${filters.join(' ')}"`);
+  }
 
   const server = await serveBuild();
   const env = { ...process.env, PREVIEW_URL: server.url };

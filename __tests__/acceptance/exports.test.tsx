@@ -10,7 +10,7 @@ it('11. exporting the PD permits of a municipality saves a CSV with the rows of 
   await openMenuEntry(/Prospecting/);
   await press('Permits', 'tab');
   await press(/Choose a municipality/);
-  await typeText('Name, postcode or INSEE code', 'valmery');
+  await typeText('Name or code', 'valmery');
   await press(/^Valmery/);
   await press(/^Filters/);
   await press(/PD/, 'checkbox');

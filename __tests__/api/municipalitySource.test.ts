@@ -67,3 +67,18 @@ it.each([
 
   expect(await sources.municipalities.listFormerCodes('78551')).toEqual(expectedCodes);
 });
+
+it.each([
+  ['Blassac 43380', { codePostal: '43380' }],
+  ['75 018', { codePostal: '75018' }],
+  ['Blassac (43)', { nom: 'Blassac' }],
+  ['paris 18ème', { nom: 'paris 18e' }],
+])('searches for %j with %j', async (text, expectedParams) => {
+  const { sources, requests } = await startProviderServer(() => ({ body: [] }));
+
+  await sources.municipalities.searchMunicipalities(text);
+
+  expect(requests.map(({ params }) => params)).toContainEqual(
+    expect.objectContaining(expectedParams),
+  );
+});

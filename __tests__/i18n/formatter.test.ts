@@ -32,3 +32,11 @@ it('writes a registered area in hectares, ares and centiares', () => {
 it('does not shift a calendar date', () => {
   expect(buildLocalization({ language: 'fr' }).formatDate('2025-03-01')).toBe('1 mars 2025');
 });
+
+it('writes a land area under 0.01 ha in m²', () => {
+  expect(buildLocalization({ areaUnit: 'ha' }).formatLandArea(45)).toBe('45\u00a0m²');
+});
+
+it('writes a distance under 1 km in metres', () => {
+  expect(buildLocalization({ lengthUnit: 'km' }).formatDistance(17)).toBe('17\u00a0m');
+});

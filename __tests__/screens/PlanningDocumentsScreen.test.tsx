@@ -21,7 +21,7 @@ describe('PlanningDocumentsScreen', () => {
     await renderApp();
     await openValmeryDocuments();
     await press(/Valmery/);
-    await typeText(/postcode/i, 'Saint-Aubin');
+    await typeText('Name or code', 'Saint-Aubin');
     await press(/Saint-Aubin/);
 
     await typeText('Filter the files', 'reserve 150');

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getBoundsCenter } from '../../src/domain/bounds';
 import { getMapProps, openMenuEntry, press, renderApp, typeText } from '../support/renderApp';
 import { samplePlot } from '../support/testEnvironment';
@@ -22,6 +22,34 @@ describe('Address', () => {
 
     await typeText('Address or municipality', '14 rue des tilleuls');
     await press(/^14 Rue des Tilleuls/);
+
+    expect(await findSampleSheet()).toBeOnTheScreen();
+  });
+
+  it('opens the best match when submitted before the suggestions appear', async () => {
+    await openSearch('Address');
+    await typeText('Address or municipality', '14 rue des tilleuls');
+
+    fireEvent(screen.getByLabelText('Address or municipality'), 'submitEditing');
+
+    expect(await findSampleSheet()).toBeOnTheScreen();
+  });
+
+  it('says that a pasted reference starts with a postcode', async () => {
+    await openSearch('Address');
+
+    await typeText('Address or municipality', '10510 AB 123');
+
+    expect(await screen.findByText('10510 is the postcode of:')).toBeOnTheScreen();
+  });
+
+  it('replaces the sheet that was open on the map with its result', async () => {
+    await renderApp();
+    await press('Layers');
+
+    await press('Address, parcel…');
+    await typeText('Address or municipality', `${inseeCode} AB 123`);
+    await press(/Open this parcel reference/);
 
     expect(await findSampleSheet()).toBeOnTheScreen();
   });
@@ -117,7 +145,7 @@ describe('Reference', () => {
     await openSearch('Reference');
 
     await press('Find by name');
-    await typeText('Name, postcode or INSEE code', 'valmery');
+    await typeText('Name or code', 'valmery');
     await press(new RegExp(`INSEE ${inseeCode}`));
 
     expect(screen.getByLabelText('INSEE code')).toHaveDisplayValue(inseeCode);
@@ -156,6 +184,6 @@ describe('recent searches', () => {
     await press('Clear');
     await press('Delete');
 
-    expect(screen.getByText('No recent search')).toBeOnTheScreen();
+    expect(screen.getByText('No recent searches')).toBeOnTheScreen();
   });
 });

@@ -16,8 +16,9 @@ export function buildDocumentRequest(overrides: Partial<DocumentRequest> = {}): 
 
 /** Resolves to the ids once each document is ready or has failed. A given parcel joins the cadastre. */
 export async function generateDocuments(services: Services, overrides?: Partial<DocumentRequest>) {
-  if (overrides?.parcel)
+  if (overrides?.parcel) {
     services.sources.parcels.findParcelsByNumber = async () => [overrides.parcel];
+  }
   const ids = await services.documents.generateDocuments(buildDocumentRequest(overrides));
   await waitForDocuments(services.documents);
   return ids;

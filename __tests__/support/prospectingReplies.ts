@@ -140,8 +140,9 @@ export async function readUploadedRows({ headers, body }: ReceivedRequest) {
 /** Returns a WFS layer's name, a permit file's name, `geocoder`, `communes` or `diagnostics`. */
 export function getRouteName({ path, params }: ReceivedRequest): string {
   if (params.TYPENAMES) return params.TYPENAMES.split(':')[1];
-  if (path.includes('/datafiles/'))
+  if (path.includes('/datafiles/')) {
     return PERMIT_FILE_NAMES[path.split('/datafiles/')[1].slice(0, 8)];
+  }
   if (path.includes('/geocodage/')) return 'geocoder';
   return path.endsWith('/communes') ? 'communes' : 'diagnostics';
 }
@@ -163,12 +164,14 @@ async function buildReply(request: ReceivedRequest, records): Promise<Reply> {
     const lines = matches.map((match) => GEOCODER_COLUMNS.map((column) => match[column]));
     return { body: [GEOCODER_COLUMNS, ...lines].map((cells) => cells.join(',')).join('\r\n') };
   }
-  if (path.endsWith('/values_agg'))
+  if (path.endsWith('/values_agg')) {
     return { body: { aggs: [{ value: 'G', total: records.length }] } };
+  }
   if (path.endsWith('/lines')) return { body: { total: records.length, results: records } };
   if (path.endsWith('/rows')) return { body: { total: records.length } };
-  if (path.endsWith('/json') && records.length === 0)
+  if (path.endsWith('/json') && records.length === 0) {
     return { status: 400, body: { code: 400, message: 'Le fichier est vide' } };
+  }
   return { body: records };
 }
 

@@ -55,8 +55,9 @@ async function captureScreenshots(): Promise<void> {
     allowPositionals: true,
   });
   const languages = LANGUAGES.filter((language) => language === (values.language ?? language));
-  if (languages.length === 0)
+  if (languages.length === 0) {
     throw new Error(`--language must be fr or en, received "${values.language}"`);
+  }
 
   const groups: SceneGroup[] = [];
   for (const fileName of readdirSync(SCENES_DIRECTORY).filter((name) => name.endsWith('.ts'))) {

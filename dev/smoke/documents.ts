@@ -36,8 +36,9 @@ function parseOptions(args: string[]): Options {
   if (!outputDirectory) throw new Error('--output-directory is required');
   const scales: ScaleChoice[] = ['auto', ...SELECTABLE_SCALES];
   const scale = scales.find((candidate) => String(candidate) === values.scale);
-  if (!scale)
+  if (!scale) {
     throw new Error(`--scale must be one of ${scales.join(', ')}, received "${values.scale}"`);
+  }
   return { reference, outputDirectory, scale };
 }
 

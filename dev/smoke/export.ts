@@ -91,8 +91,9 @@ export async function runExportCommand(args: string[]): Promise<void> {
         cause: new LimitExceededError(result.limit, result.matchCount),
       });
     }
-    if (result.status !== 'ready')
+    if (result.status !== 'ready') {
       throw new Error(`The query was refused: ${JSON.stringify(result)}`);
+    }
 
     const { filePath, pdfFilePath, rowCount } = await services.exports.createExport({
       query,

@@ -111,8 +111,9 @@ export function drawAerialDetails(canvas: Canvas, fixture: Fixture, plots: Plot[
       .join('');
 
   const elements: string[] = [];
-  if (canvas.zoom >= MIN_GARDEN_ZOOM)
+  if (canvas.zoom >= MIN_GARDEN_ZOOM) {
     elements.push(paintPlots(drawHedge, 'hedge'), paintPlots(drawDriveway, 'driveway'));
+  }
   if (canvas.zoom >= MIN_TREE_ZOOM) {
     const rivers = listVisibleWays(canvas, fixture, 'river');
     elements.push(

@@ -29,8 +29,9 @@ export function drawRoof(
   const surface = fillPath(canvas.traceGeometry(geometry), color);
   const ring = geometry.coordinates[0]?.[0] ?? [];
   const [frontStart, frontEnd, backEnd, backStart] = ring.map(toLatLon).map(canvas.projectPoint);
-  if (canvas.zoom < MIN_SLOPE_ZOOM || !frontStart || !frontEnd || !backEnd || !backStart)
+  if (canvas.zoom < MIN_SLOPE_ZOOM || !frontStart || !frontEnd || !backEnd || !backStart) {
     return surface;
+  }
 
   const start = interpolatePoint(frontStart, backStart, 0.5);
   const end = interpolatePoint(frontEnd, backEnd, 0.5);

@@ -58,8 +58,9 @@ function drawWayName(canvas: Canvas, { name, kind, points }: Way, id: string): s
   const pixels = points.map(canvas.projectPoint);
   const [start, end] = [pixels[0], pixels.at(-1)];
   if (!name || !start || !end) return '';
-  if (Math.hypot(end.x - start.x, end.y - start.y) < (name.length + 4) * CHARACTER_WIDTH_PX)
+  if (Math.hypot(end.x - start.x, end.y - start.y) < (name.length + 4) * CHARACTER_WIDTH_PX) {
     return '';
+  }
 
   const color = kind === 'river' ? '#3f7fa6' : '#55606e';
   const attributes = getLabelAttributes({

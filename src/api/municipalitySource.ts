@@ -47,6 +47,23 @@ function parseMunicipality(item: unknown): Municipality | null {
   };
 }
 
+/** Finds a postcode or an INSEE code in text such as `75 018` or `Blassac 43380`. */
+function findCode(text: string): string | undefined {
+  const words = text
+    .toUpperCase()
+    .replace(/(\d)\s+(\d{3})\b/, '$1$2')
+    .split(/\W+/);
+  return words.find(isInseeCode);
+}
+
+/** Removes a department in brackets, and writes `18ème` as the official `18e`. */
+function cleanName(text: string): string {
+  return text
+    .replace(/\(.*\)/, '')
+    .replace(/(\d)\s*[eè]me\b/i, '$1e')
+    .trim();
+}
+
 export function createMunicipalitySource({ http }: ApiClients): MunicipalitySource {
   async function listMunicipalities(
     filterParams: Record<string, string>,
@@ -68,10 +85,10 @@ export function createMunicipalitySource({ http }: ApiClients): MunicipalitySour
 
   return {
     async searchMunicipalities(text, signal) {
-      const code = text.replace(/\s/g, '').toUpperCase();
-      if (code === '') return [];
-      if (!isInseeCode(code)) {
-        return listMunicipalities({ nom: text.trim(), boost: 'population' }, signal);
+      const code = findCode(text);
+      if (!code) {
+        const name = cleanName(text);
+        return name === '' ? [] : listMunicipalities({ nom: name, boost: 'population' }, signal);
       }
       const matches = await Promise.all([
         listMunicipalities({ code }, signal),

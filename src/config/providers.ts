@@ -18,7 +18,7 @@ export const PROVIDER_BASE_URLS = {
 export type EndpointId = keyof typeof PROVIDER_BASE_URLS;
 export type ProviderBaseUrls = Record<EndpointId, string>;
 
-export type RateLimit = { requestsPerSecond?: number; concurrency?: number };
+type RateLimit = { requestsPerSecond?: number; concurrency?: number };
 
 /** At or below each published limit. Limits apply per endpoint, also on a shared host. */
 export const RATE_LIMITS: Record<EndpointId, RateLimit> = {

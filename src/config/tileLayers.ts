@@ -3,7 +3,7 @@ import type { TileLayerId, TileProtocol } from '../domain/mapLayers';
 export const MAX_MAP_ZOOM = 20;
 export const MIN_CADASTRE_ZOOM = 15;
 
-export type TileLayerConfig = {
+type TileLayerConfig = {
   protocol: TileProtocol;
   /** The provider's layer names. A WMS request accepts at most two. */
   layerNames: string[];

@@ -16,12 +16,20 @@ const PAIR_REGEXES = COORDINATE_PATTERNS.map(
 /** `48,85` is one number with a decimal comma, not a pair of integers. */
 const SINGLE_NUMBER_REGEX = new RegExp(`^[+-]?${NUMBER} ?°?$`);
 
+/** A map link has the pair after `@`. */
+const MAP_LINK_REGEX = /^.*@(-?[\d.]+,-?[\d.]+).*$/;
+/** Invisible marks, axis labels and a final full stop. */
+const IGNORED_TEXT_REGEX =
+  /[\u200b-\u200f]|\b(?:LATITUDE|LONGITUDE|LAT|LONG?|LNG)\b\s*[:=]?|\.\s*$/g;
+
 /** `axis` is null without a hemisphere letter. */
 type Coordinate = { degrees: number; axis: Axis | null };
 
 function normalizeSymbols(text: string): string {
   return text
     .toUpperCase()
+    .replace(MAP_LINK_REGEX, '$1')
+    .replace(IGNORED_TEXT_REGEX, ' ')
     .replace(/[−–—‑]/g, '-')
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘]/g, "'")

@@ -36,8 +36,9 @@ function removeRepeatedPoints({ kind, points }: Drawing): LatLon[] {
 export function measureDrawing(drawing: Drawing): DrawingMeasurement {
   const points = removeRepeatedPoints(drawing);
   if (points.length < MIN_POINT_COUNT[drawing.kind]) return { status: 'incomplete' };
-  if (drawing.kind === 'line')
+  if (drawing.kind === 'line') {
     return { status: 'line', points, lengthM: computeLineLength(points) };
+  }
   if (isSelfIntersecting(points)) return { status: 'selfIntersecting' };
   return {
     status: 'polygon',

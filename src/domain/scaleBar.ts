@@ -1,6 +1,6 @@
 import { UNITS, type LengthUnit } from './units';
 
-export type ScaleBarLength = { lengthM: number; value: number; unit: LengthUnit };
+type ScaleBarLength = { lengthM: number; value: number; unit: LengthUnit };
 
 /** Returns the longest round length (1, 2 or 5 × 10ⁿ) up to `maxLengthM`, in feet or metric units. */
 export function chooseScaleBarLength(maxLengthM: number, lengthUnit: LengthUnit): ScaleBarLength {

@@ -22,10 +22,15 @@ export function compareText(first: string, second: string): number {
   return first < second ? -1 : 1;
 }
 
+/** A short number matches only whole, so that house number 1 does not match a postcode. */
+function toWordRegex(word: string): RegExp {
+  return new RegExp(/^\d{1,3}$/.test(word) ? `(^|\\D)0*${word}(\\D|$)` : word);
+}
+
 /** Returns a predicate that accepts normalized text containing every word of `searchText`. */
 export function createTextMatcher(searchText: string): (normalizedText: string) => boolean {
-  const words = normalizeText(searchText).split(' ');
-  return (normalizedText) => words.every((word) => normalizedText.includes(word));
+  const regexes = normalizeText(searchText).split(' ').map(toWordRegex);
+  return (normalizedText) => regexes.every((regex) => regex.test(normalizedText));
 }
 
 /** Joins the non-empty parts with a middle dot. */

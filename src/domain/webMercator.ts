@@ -17,7 +17,7 @@ export function projectToMercator({ lat, lon }: LatLon): PlanarPoint {
   };
 }
 
-export function unprojectFromMercator({ x, y }: PlanarPoint): LatLon {
+function unprojectFromMercator({ x, y }: PlanarPoint): LatLon {
   return {
     lat: Math.atan(Math.sinh(y / SEMI_MAJOR_AXIS_M)) / toRadians(1),
     lon: x / SEMI_MAJOR_AXIS_M / toRadians(1),

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useReportError } from './useReportError';
 
-export type AsyncAction<Args extends unknown[]> = {
+type AsyncAction<Args extends unknown[]> = {
   run: (...args: Args) => void;
   isRunning: boolean;
 };

@@ -37,7 +37,9 @@ export function useCriteriaActions(): CriteriaActions {
     setSort: (sort) => updateCriteria((criteria) => updateListSettings(criteria, { sort })),
     applySuggestion: ({ extent, filters }) =>
       updateCriteria((criteria) => updateListSettings({ ...criteria, extent }, { filters })),
-    setPermitsNearby: (parcel) =>
-      updateCriteria((criteria) => selectPermitsNearby(criteria, parcel)),
+    setPermitsNearby(parcel) {
+      stores.resultSearchText.setState(null, true);
+      updateCriteria((criteria) => selectPermitsNearby(criteria, parcel));
+    },
   };
 }

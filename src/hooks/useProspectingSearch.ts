@@ -2,20 +2,17 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { getResultKey, type ProspectingQuery } from '../domain/prospecting/query';
-import { filterRowsByText, sortRows } from '../domain/prospecting/rowList';
+import { sortRows } from '../domain/prospecting/rowList';
 import type { ProspectingRow } from '../domain/prospecting/rows';
 import { getSearchState, type SearchState } from '../services/prospecting/prospectingService';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
 
-/** `rows` are sorted and match the search text. They are empty unless `state` is ready. */
+/** `rows` are sorted, and empty unless `state` is ready. */
 type ProspectingSearch = { state: SearchState; rows: ProspectingRow[] };
 
 /** Runs `query` whenever its rows can differ, and again when the network returns after a failure. */
-export function useProspectingSearch(
-  query: ProspectingQuery | null,
-  searchText: string,
-): ProspectingSearch {
+export function useProspectingSearch(query: ProspectingQuery | null): ProspectingSearch {
   const { prospecting } = useServices();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
@@ -40,10 +37,9 @@ export function useProspectingSearch(
   }, [isOnline]);
 
   const resultRows = state.status === 'ready' ? state.rows : null;
-  const sortedRows = useMemo(
+  const rows = useMemo(
     () => (resultRows && sort ? sortRows(resultRows, sort) : []),
     [resultRows, sort],
   );
-  const rows = useMemo(() => filterRowsByText(sortedRows, searchText), [sortedRows, searchText]);
   return { state, rows };
 }

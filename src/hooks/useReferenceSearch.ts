@@ -20,7 +20,6 @@ export function useReferenceSearch(): ReferenceSearch {
   const services = useServices();
   const returnToMap = useReturnToMap();
   const mutation = useMutation({
-    networkMode: 'always',
     mutationFn: (reference: ParcelReference) => searchByReference(services, reference),
   });
 

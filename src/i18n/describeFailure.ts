@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Failure } from '../domain/failure';
 
 /** `summary` fits one line of a row or a toast; `title` and `message` fill an error state. */
-export type FailureText = { title: string; message: string; summary: string };
+type FailureText = { title: string; message: string; summary: string };
 
 export function describeFailure(failure: Failure, t: TFunction): FailureText {
   const values = { source: 'source' in failure ? t(`common.sources.${failure.source}`) : '' };

@@ -40,7 +40,8 @@ export function describeRowSummary(row: ProspectingRow, localization: Localizati
   const { t, formatLandArea, formatSquareMeters } = localization;
   switch (row.dataset) {
     case 'parcels': {
-      const area = formatLandArea(row.area.areaM2);
+      const { areaM2 } = row.area;
+      const area = joinDetails([...new Set([formatLandArea(areaM2), formatSquareMeters(areaM2)])]);
       return joinDetails([
         formatParcelLabel(row.parcel),
         row.area.origin === 'measured' ? t('prospecting.row.measuredArea', { area }) : area,

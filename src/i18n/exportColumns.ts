@@ -50,7 +50,7 @@ export function listParcelColumns({ t }: Localization): ExportColumn<ParcelRow>[
   const areaOrigins = t('exports.areaOrigins', AS_LABELS);
   return [
     { key: 'parcelId', getCell: buildParcelIdsCell },
-    { key: 'area', getCell: ({ area }) => buildNumberCell(area.areaM2) },
+    { key: 'area', getCell: ({ area }) => buildNumberCell(area.areaM2, area.areaM2 < 1 ? 2 : 0) },
     { key: 'areaOrigin', getCell: ({ area }) => areaOrigins[area.origin] },
     { key: 'builtArea', getCell: ({ footprint }) => buildNumberCell(footprint?.builtAreaM2) },
     {

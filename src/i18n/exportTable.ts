@@ -67,8 +67,9 @@ export function buildCellTable(
       ...listSourceColumns(query.dataset, retrievedAt, localization),
     ];
     // Last, so that the other columns keep the indexes that an import mapping relies on.
-    if (previousExport)
+    if (previousExport) {
       definitions.push({ key: 'isNew', getCell: (row) => (isNewRow(row) ? yes : no) });
+    }
 
     const tableRows = await mapInTimeSlices(
       datasetRows,

@@ -34,9 +34,9 @@ export type Formatter = FormatterOptions & {
   /** A measurement in the chosen unit, with 2 decimals. */
   formatLength(lengthM: number): string;
   formatShapeValue(shape: Pick<Shape, 'kind' | 'valueSI'>): string;
-  /** A land area in the chosen unit: whole m² or ft², or 2 decimals of ha or a. */
+  /** A land area in the chosen unit: whole m² or ft², or 2 decimals of ha or a. Under 0.01 ha, m². */
   formatLandArea(areaM2: number): string;
-  /** An approximate distance in the chosen unit: whole m or ft, or 2 decimals of km. */
+  /** An approximate distance in the chosen unit: whole m or ft, or 2 decimals of km from 1 km. */
   formatDistance(lengthM: number): string;
   /** Whole m² in every unit setting, for registered areas and floor areas. */
   formatSquareMeters(areaM2: number): string;
@@ -72,7 +72,9 @@ export function createFormatter({ language, lengthUnit, areaUnit }: FormatterOpt
 
   function formatRounded(valueSI: number, unit: LengthUnit | AreaUnit): string {
     const { siValue, symbol } = UNITS[unit];
-    return formatQuantity(valueSI / siValue, symbol, siValue > 1 ? MEASUREMENT_DECIMAL_COUNT : 0);
+    const value = valueSI / siValue;
+    const needsDecimals = siValue > 1 || (value > 0 && value < 1);
+    return formatQuantity(value, symbol, needsDecimals ? MEASUREMENT_DECIMAL_COUNT : 0);
   }
 
   function formatPrice(euros: number): string {
@@ -89,8 +91,10 @@ export function createFormatter({ language, lengthUnit, areaUnit }: FormatterOpt
     formatLength: (lengthM) => formatMeasurement(lengthM, lengthUnit),
     formatShapeValue: ({ kind, valueSI }) =>
       formatMeasurement(valueSI, kind === 'polygon' ? areaUnit : lengthUnit),
-    formatLandArea: (areaM2) => formatRounded(areaM2, areaUnit),
-    formatDistance: (lengthM) => formatRounded(lengthM, lengthUnit),
+    formatLandArea: (areaM2) =>
+      formatRounded(areaM2, areaUnit === 'ha' && areaM2 < UNITS.a.siValue ? 'm2' : areaUnit),
+    formatDistance: (lengthM) =>
+      formatRounded(lengthM, lengthUnit === 'km' && lengthM < UNITS.km.siValue ? 'm' : lengthUnit),
     formatSquareMeters: (areaM2) => formatRounded(areaM2, 'm2'),
     formatCadastralArea,
     formatPrice,

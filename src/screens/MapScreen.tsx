@@ -17,6 +17,7 @@ import { useMapBackgroundTasks } from '../hooks/useMapBackgroundTasks';
 import { useMapTap } from '../hooks/useMapTap';
 import { useSelectedParcel } from '../hooks/useSelectedParcel';
 import { useServices } from '../hooks/useServices';
+import type { ScreenProps } from '../navigation/routes';
 import { colors } from '../theme';
 
 /** What is open above the map. */
@@ -27,7 +28,7 @@ type Panel =
 
 const NO_PANEL: Panel = { kind: 'none' };
 
-export function MapScreen(): ReactNode {
+export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactNode {
   const { stores } = useServices();
   const isFocused = useIsFocused();
   const parcel = useSelectedParcel();
@@ -47,6 +48,11 @@ export function MapScreen(): ReactNode {
   function handlePress(point: LatLon): void {
     closePanel();
     handleTap(point);
+  }
+
+  function handleOpenSearch(): void {
+    closePanel();
+    navigation.navigate('Search');
   }
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -69,6 +75,7 @@ export function MapScreen(): ReactNode {
           <MapControls
             isAboveSheet={isParcelSheetOpen}
             onOpenMenu={() => setPanel({ kind: 'menu' })}
+            onOpenSearch={handleOpenSearch}
             onOpenLayers={() => setPanel({ kind: 'layers' })}
           />
         )}

@@ -1,20 +1,16 @@
-import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { ExportSheet } from '../components/exports/ExportSheet';
 import { Screen } from '../components/layout/Screen';
 import { CriteriaBar } from '../components/prospecting/CriteriaBar';
+import { ExportButton } from '../components/prospecting/ExportButton';
 import { ExtentPicker } from '../components/prospecting/ExtentPicker';
 import { FilterSheet } from '../components/prospecting/filters/FilterSheet';
-import { PresetChips } from '../components/prospecting/list/PresetChips';
-import { ResultList } from '../components/prospecting/list/ResultList';
-import { ResultNotes } from '../components/prospecting/list/ResultNotes';
-import { ResultSummary } from '../components/prospecting/list/ResultSummary';
-import { SearchStatus } from '../components/prospecting/list/SearchStatus';
+import { SearchResults } from '../components/prospecting/list/SearchResults';
 import { ResultsMap } from '../components/prospecting/map/ResultsMap';
 import { ResultSearchField } from '../components/prospecting/ResultSearchField';
 import { SortSheet } from '../components/prospecting/SortSheet';
-import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
 import { buildQuery } from '../domain/prospecting/criteria';
 import type { ProspectingRow } from '../domain/prospecting/rows';
@@ -27,18 +23,15 @@ type SheetName = 'extent' | 'municipality' | 'filters' | 'sort' | 'export';
 
 export function ProspectingScreen(): ReactNode {
   const { t } = useLocalization();
-  const criteria = useStore(useServices().stores.prospecting);
+  const { stores } = useServices();
+  const criteria = useStore(stores.prospecting);
   const isKeyboardVisible = useIsKeyboardVisible();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const [mapView, setMapView] = useState<{ initialRowId?: string } | null>(null);
-  // Null while the search field is closed.
-  const [typedText, setTypedText] = useState<string | null>(null);
-  const searchText = useDeferredValue(typedText?.trim() ?? '');
+  const isSearchOpen = useStore(stores.resultSearchText, (text) => text !== null);
   const query = useMemo(() => buildQuery(criteria), [criteria]);
-  const { state, rows } = useProspectingSearch(query, searchText);
-  const result = state.status === 'ready' ? state : null;
-  const hasRows = query !== null && result !== null && rows.length > 0;
-  const isSearchOpen = typedText !== null;
+  const { state, rows } = useProspectingSearch(query);
+  const hasRows = query !== null && state.status === 'ready' && rows.length > 0;
   const isTyping = isSearchOpen && isKeyboardVisible;
 
   const openMap = useCallback((row?: ProspectingRow) => {
@@ -56,7 +49,7 @@ export function ProspectingScreen(): ReactNode {
   }
 
   function closeSearch(): void {
-    setTypedText(null);
+    stores.resultSearchText.setState(null, true);
   }
 
   const searchButton = (hasRows || isSearchOpen) && (
@@ -64,12 +57,12 @@ export function ProspectingScreen(): ReactNode {
       variant="onDark"
       icon={isSearchOpen ? 'close' : 'search'}
       label={t(`prospecting.search.${isSearchOpen ? 'close' : 'open'}`)}
-      onPress={() => setTypedText(isSearchOpen ? null : '')}
+      onPress={() => stores.resultSearchText.setState(isSearchOpen ? null : '', true)}
     />
   );
 
   const headerContent = isSearchOpen ? (
-    <ResultSearchField text={typedText} onChangeText={setTypedText} onClose={closeSearch} />
+    <ResultSearchField onClose={closeSearch} />
   ) : (
     <CriteriaBar
       criteria={criteria}
@@ -78,28 +71,8 @@ export function ProspectingScreen(): ReactNode {
     />
   );
 
-  const listHeader = (
-    <>
-      {!isSearchOpen && <PresetChips criteria={criteria} />}
-      {hasRows && (
-        <ResultSummary
-          query={query}
-          totalCount={result.rows.length}
-          matchCount={rows.length}
-          onEditSort={() => openSheet('sort')}
-          onShowMap={() => openMap()}
-        />
-      )}
-      {!isTyping && <ResultNotes criteria={criteria} result={result} />}
-    </>
-  );
-
   const exportButton = hasRows && (
-    <Button
-      icon="download-outline"
-      label={t('prospecting.export', { count: rows.length })}
-      onPress={() => openSheet('export')}
-    />
+    <ExportButton allRows={rows} onPress={() => openSheet('export')} />
   );
 
   const overlay = (
@@ -107,7 +80,7 @@ export function ProspectingScreen(): ReactNode {
       {hasRows && mapView && (
         <ResultsMap
           query={query}
-          rows={rows}
+          allRows={rows}
           initialRowId={mapView.initialRowId}
           footer={exportButton}
           isCovered={sheetName !== null}
@@ -122,9 +95,8 @@ export function ProspectingScreen(): ReactNode {
       {hasRows && sheetName === 'export' && (
         <ExportSheet
           query={query}
-          rows={rows}
-          searchText={searchText}
-          retrievedAt={result.retrievedAt}
+          allRows={rows}
+          retrievedAt={state.retrievedAt}
           onClose={closeSheet}
         />
       )}
@@ -141,20 +113,16 @@ export function ProspectingScreen(): ReactNode {
       overlay={overlay}
       isCovered={sheetName !== null || (hasRows && mapView !== null)}
     >
-      <ResultList
-        dataset={criteria.dataset}
-        rows={rows}
-        header={listHeader}
-        emptyState={
-          <SearchStatus
-            query={query}
-            state={state}
-            searchText={searchText}
-            onOpenSheet={openSheet}
-            onCloseSearch={closeSearch}
-          />
-        }
-        onRowPress={openMap}
+      <SearchResults
+        criteria={criteria}
+        query={query}
+        state={state}
+        allRows={rows}
+        showsPresets={!isSearchOpen}
+        showsNotes={!isTyping}
+        onOpenSheet={openSheet}
+        onOpenMap={openMap}
+        onCloseSearch={closeSearch}
       />
     </Screen>
   );

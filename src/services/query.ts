@@ -23,6 +23,7 @@ export function createQueryClient(): QueryClient {
         // Comparing large geometries costs more than rendering again.
         structuralSharing: false,
       },
+      mutations: { networkMode: 'always' },
     },
   });
 }

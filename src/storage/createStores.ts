@@ -24,6 +24,8 @@ export type Stores = {
   documents: PersistedStore<DocumentRecord[]>;
   exports: PersistedStore<ExportRecord[]>;
   prospecting: PersistedStore<ProspectingCriteria>;
+  /** The text search within prospecting results. Null while its field is closed. */
+  resultSearchText: StoreApi<string | null>;
   map: StoreApi<MapState>;
   selection: StoreApi<Selection>;
   /** Null outside measure mode. */
@@ -52,6 +54,7 @@ export function createStores(storage: KeyValueStorage): Stores {
     documents: createPersistedStore(storage, FORMATS.documents),
     exports: createPersistedStore(storage, FORMATS.exports),
     prospecting: createPersistedStore(storage, FORMATS.prospecting),
+    resultSearchText: createStore<string | null>(() => null),
     map: createMapStore(),
     selection: createSelectionStore(),
     drawing: createStore<Drawing | null>(() => null),

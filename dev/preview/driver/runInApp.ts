@@ -62,8 +62,9 @@ export async function runInApp(
   });
   page.on('console', (message) => {
     const isFailedRequest = message.text().startsWith('Failed to load resource');
-    if (message.type() === 'error' && !isFailedRequest)
+    if (message.type() === 'error' && !isFailedRequest) {
       console.error(`Console error: ${message.text()}`);
+    }
   });
 
   try {

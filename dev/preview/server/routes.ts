@@ -87,8 +87,9 @@ export async function routeRequest(
   if (pathname === '/base-urls.json') {
     return createReply('.json', JSON.stringify(resolveBaseUrls(process.env.PROVIDER_PROXY_URL)));
   }
-  if (pathname === '/pdf.worker.mjs')
+  if (pathname === '/pdf.worker.mjs') {
     return serveFile(require.resolve('pdfjs-dist/build/pdf.worker.min.mjs'));
+  }
   if (!context.buildDirectory) return { status: 404 };
   return serveFile(
     path.join(context.buildDirectory, path.extname(pathname) ? pathname : 'index.html'),

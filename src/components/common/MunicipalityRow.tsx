@@ -15,7 +15,10 @@ export function MunicipalityRow({ municipality, isFlush, onPress }: Props): Reac
       icon="business-outline"
       iconColor="zoning"
       title={name}
-      subtitle={joinDetails([postcodes[0], t('municipalities.inseeCode', { inseeCode })])}
+      subtitle={joinDetails([
+        postcodes.length === 1 ? postcodes[0] : null,
+        t('municipalities.inseeCode', { inseeCode }),
+      ])}
       onPress={onPress}
     />
   );

@@ -4,6 +4,7 @@ import { CSV_FORMATS, DEFAULT_CSV_FORMAT } from '../../domain/csv';
 import type { ExportedList } from '../../domain/exports/exportRequest';
 import { joinDetails } from '../../domain/text';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useMatchingRows } from '../../hooks/useMatchingRows';
 import { useServices } from '../../hooks/useServices';
 import { describeExtent } from '../../i18n/describeProspectingQuery';
 import { describeRowCount } from '../../i18n/describeProspectingRows';
@@ -22,10 +23,14 @@ import { useExportTask } from './useExportTask';
 
 const FORMAT_ICONS = { spreadsheet: 'grid-outline', standard: 'server-outline' } as const;
 
-type Props = ExportedList & { onClose: () => void };
+type Props = Pick<ExportedList, 'query' | 'retrievedAt'> & {
+  allRows: ExportedList['rows'];
+  onClose: () => void;
+};
 
-/** Exports `rows`, then opens the preview. Closing the sheet cancels a running export. */
-export function ExportSheet({ onClose, ...list }: Props): ReactNode {
+/** Exports the listed rows, then opens the preview. Closing the sheet cancels a running export. */
+export function ExportSheet({ query, retrievedAt, allRows, onClose }: Props): ReactNode {
+  const list: ExportedList = { query, retrievedAt, ...useMatchingRows(allRows) };
   const localization = useLocalization();
   const { t } = localization;
   const services = useServices();

@@ -9,7 +9,7 @@ import { IconButton } from '../ui/IconButton';
 
 export function LocateButton(): ReactNode {
   const { t } = useLocalization();
-  const { camera, platform } = useServices();
+  const { camera, platform, selection, stores } = useServices();
   const showHelp = useShowHelp();
   const [failure, setFailure] = useState<LocationFailure | null>(null);
   const closeDialog = (): void => setFailure(null);
@@ -17,8 +17,13 @@ export function LocateButton(): ReactNode {
   const locateAction = useAsyncAction(async () => {
     closeDialog();
     const { status } = await camera.showUserLocation();
-    if (status === 'located') showHelp('locate');
-    else setFailure(status);
+    if (status !== 'located') {
+      setFailure(status);
+      return;
+    }
+    // A message such as "No parcel here" refers to the previous view.
+    if (stores.selection.getState().status !== 'selected') selection.clearSelection();
+    showHelp('locate');
   });
 
   const openSettingsAction = useAsyncAction(() => {

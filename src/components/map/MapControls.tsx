@@ -17,9 +17,19 @@ import { MapControlLayer } from './MapControlLayer';
 import { MapSearchBar } from './MapSearchBar';
 import { ScaleBar } from './ScaleBar';
 
-type Props = { isAboveSheet: boolean; onOpenMenu: () => void; onOpenLayers: () => void };
+type Props = {
+  isAboveSheet: boolean;
+  onOpenMenu: () => void;
+  onOpenSearch: () => void;
+  onOpenLayers: () => void;
+};
 
-export function MapControls({ isAboveSheet, onOpenMenu, onOpenLayers }: Props): ReactNode {
+export function MapControls({
+  isAboveSheet,
+  onOpenMenu,
+  onOpenSearch,
+  onOpenLayers,
+}: Props): ReactNode {
   const { t } = useLocalization();
   const { drawing } = useServices();
   const navigation = useAppNavigation();
@@ -38,7 +48,7 @@ export function MapControls({ isAboveSheet, onOpenMenu, onOpenLayers }: Props): 
       <View style={styles.row}>
         <MapSearchBar
           onOpenMenu={createHandler('menu', onOpenMenu)}
-          onOpenSearch={createHandler('search', () => navigation.navigate('Search'))}
+          onOpenSearch={createHandler('search', onOpenSearch)}
         />
         <IconButton
           variant="floating"

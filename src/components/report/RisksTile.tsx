@@ -19,8 +19,9 @@ export function RisksTile({ parcel, onPress }: Props): ReactNode {
     return <StatTile {...tileProps} caption={t('common.notVerified')} />;
   }
   const count = countConcerningHazards(summary.value);
-  if (count === null)
+  if (count === null) {
     return <StatTile {...tileProps} caption={t('risks.statuses.notEstablished')} />;
+  }
   return (
     <StatTile {...tileProps} value={String(count)} valueColor={count > 0 ? 'warning' : 'text'} />
   );

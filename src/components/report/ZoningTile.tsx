@@ -29,8 +29,9 @@ function getTileContent(zoning: ParcelZoning, t: TFunction): StatTileProps {
 export function ZoningTile({ parcel, onPress }: Props): ReactNode {
   const { t } = useLocalization();
   const { data: zoning, isError } = useQuery(getParcelZoningQuery(useServices(), parcel));
-  if (zoning)
+  if (zoning) {
     return <StatTile {...getTileContent(zoning, t)} valueColor="zoning" onPress={onPress} />;
+  }
   const caption = isError ? t('common.notVerified') : undefined;
   return <StatTile label={t('urbanPlan.tile.localPlan')} caption={caption} onPress={onPress} />;
 }

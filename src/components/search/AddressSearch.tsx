@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { formatCoordinates, parseCoordinates } from '../../domain/coordinates';
@@ -18,6 +18,7 @@ import { SearchField } from '../common/SearchField';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { AddressSuggestions } from './AddressSuggestions';
+import { InseeCodeStatus } from './InseeCodeStatus';
 import { ReferenceOutcome } from './ReferenceOutcome';
 import { SEARCH_ICONS } from './searchIcons';
 
@@ -41,20 +42,32 @@ export function AddressSearch(): ReactNode {
     enabled: isOnline && isAddressText(searchText),
     placeholderData: keepPreviousMatches,
   });
+  const submission = useMutation({
+    mutationFn: () =>
+      services.queryClient.fetchQuery(getAddressSuggestionsQuery(services, text.trim())),
+  });
   const reference = parseParcelReference(text);
   const point = parseCoordinates(text);
 
   function handleChangeText(newText: string): void {
     referenceSearch.reset();
+    submission.reset();
     setText(newText);
   }
 
+  /** Does not wait for the debounce delay. The callback is dropped when the text changes. */
+  function openFirstAddress(): void {
+    submission.mutate(undefined, {
+      onSuccess([suggestion]) {
+        if (suggestion) returnToMap(services.search.openAddress(suggestion));
+      },
+    });
+  }
+
   function openFirstSuggestion(): void {
-    const areSuggestionsCurrent = searchText === text.trim() && !query.isPlaceholderData;
-    const suggestion = areSuggestionsCurrent ? query.data?.[0] : undefined;
     if (reference) referenceSearch.run(reference);
     else if (point) returnToMap(services.search.openCoordinates(point));
-    else if (suggestion) returnToMap(services.search.openAddress(suggestion));
+    else openFirstAddress();
   }
 
   return (
@@ -79,6 +92,14 @@ export function AddressSearch(): ReactNode {
             onPress={openFirstSuggestion}
           />
         </RowGroup>
+      )}
+      {reference && (
+        <InseeCodeStatus
+          code={reference.inseeCode}
+          onSelectCode={(inseeCode) =>
+            handleChangeText(formatFullReference({ ...reference, inseeCode }))
+          }
+        />
       )}
       <ReferenceOutcome
         search={referenceSearch}

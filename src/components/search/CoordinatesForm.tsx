@@ -32,12 +32,21 @@ export function CoordinatesForm(): ReactNode {
     return isUnfinished ? undefined : t('search.coords.notANumber');
   }
 
-  /** A pair pasted into either field fills both. */
-  function handleChangeText(axis: Axis, text: string): void {
-    const isPasted = Math.abs(text.length - texts[axis].length) > 1;
-    const pair = isPasted && parseCoordinates(text);
+  /** A pair entered in either field fills both. */
+  function splitPair(text: string): void {
+    const pair = parseCoordinates(text);
     if (pair) setTexts({ lat: pair.lat.toFixed(6), lon: pair.lon.toFixed(6) });
-    else setTexts({ ...texts, [axis]: text });
+  }
+
+  function handleChangeText(axis: Axis, text: string): void {
+    setTexts({ ...texts, [axis]: text });
+    const isTyped = text.slice(0, -1) === texts[axis] || texts[axis].slice(0, -1) === text;
+    if (!isTyped) splitPair(text);
+  }
+
+  function handleBlur(axis: Axis): void {
+    setFocusedAxis(null);
+    splitPair(texts[axis]);
   }
 
   function getFieldProps(axis: Axis): TextFieldProps {
@@ -49,7 +58,7 @@ export function CoordinatesForm(): ReactNode {
       isInvalid: getError(axis) !== undefined,
       onChangeText: (text) => handleChangeText(axis, text),
       onFocus: () => setFocusedAxis(axis),
-      onBlur: () => setFocusedAxis(null),
+      onBlur: () => handleBlur(axis),
       style: styles.field,
     };
   }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, radius, spacing, typography, type ColorName } from '../../theme';
+import { colors, radius, typography, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Skeleton } from './Skeleton';

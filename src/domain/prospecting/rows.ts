@@ -60,7 +60,8 @@ export function buildParcelRow(
   address: RowAddress,
 ): ParcelRow {
   const { parcel, area, zone, footprint, point } = candidate;
-  const details = `${parcel.id} ${formatParcelLabel(parcel)} ${zone?.code ?? ''}`;
+  const label = formatParcelLabel(parcel);
+  const details = `${parcel.id} ${label} ${label.replaceAll(' ', '')} ${zone?.code ?? ''}`;
   return {
     dataset: 'parcels',
     id: parcel.id,

@@ -1,5 +1,5 @@
 export const map = {
-  searchPlaceholder: 'Find a parcel',
+  searchPlaceholder: 'Address, parcel…',
   layers: 'Layers',
   layersSubtitle: 'PDFs use the base map chosen here',
   locate: 'Locate me',
@@ -7,7 +7,7 @@ export const map = {
   findingParcel: 'Finding the parcel…',
   noParcel: {
     title: 'No parcel here',
-    message: 'Roads and rivers have no parcel number.',
+    message: 'Public roads and rivers have no parcel number.',
   },
   noCoverage: {
     title: 'No cadastral data here',

@@ -23,7 +23,7 @@ export const planningDocuments = {
     PLU: 'Local urban plan (PLU)',
     POS: 'Land use plan (POS)',
     CC: 'Carte communale',
-    PSMV: 'Heritage conservation plan (PSMV)',
+    PSMV: 'Heritage protection plan (PSMV)',
     unknown: 'Planning document',
   },
   statuses: {

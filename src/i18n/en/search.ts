@@ -12,7 +12,8 @@ export const search = {
     openReference: 'Open this parcel reference',
     openCoordinates: 'Go to these coordinates',
     notFound: 'No address found',
-    notFoundHint: 'Check the spelling, or add the municipality.',
+    notFoundHint:
+      'Check the spelling, or add the municipality. For a parcel, use the Reference tab.',
   },
   coords: {
     lat: {
@@ -48,7 +49,7 @@ export const search = {
   },
   recent: {
     title: 'Recent searches',
-    emptyTitle: 'No recent search',
+    emptyTitle: 'No recent searches',
     emptyMessage: 'Your last 20 searches will appear here.',
     clearTitle: 'Clear recent searches?',
     clearMessage: 'Your documents and exports are kept.',

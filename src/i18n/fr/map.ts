@@ -1,7 +1,7 @@
 import type { Translations } from '../en';
 
 export const map: Translations['map'] = {
-  searchPlaceholder: 'Adresse, parcelle, coordonnées',
+  searchPlaceholder: 'Adresse, parcelle…',
   layers: 'Calques',
   layersSubtitle: 'Le fond choisi sert aussi aux PDF',
   locate: 'Me localiser',
@@ -9,7 +9,7 @@ export const map: Translations['map'] = {
   findingParcel: 'Recherche de la parcelle…',
   noParcel: {
     title: 'Aucune parcelle ici',
-    message: 'Les voies et cours d’eau ne sont pas cadastrés.',
+    message: 'Le domaine public n’est en général pas cadastré.',
   },
   noCoverage: {
     title: 'Aucune donnée cadastrale ici',
@@ -17,7 +17,7 @@ export const map: Translations['map'] = {
   },
   swappedCoordinates: '{{coordinates}} est en France.',
   swap: 'Inverser',
-  offline: 'Hors ligne · zones déjà consultées',
+  offline: 'Hors ligne · secteurs déjà consultés',
   providerFailure: {
     title: {
       satellite: 'Fond satellite indisponible',

@@ -34,7 +34,7 @@ export const planningDocuments: Translations['planningDocuments'] = {
     notEnforceable: 'Cette version n’est pas exécutoire. Demandez en mairie celle qui s’applique.',
     unconfirmed: 'Cette version a pu être annulée en tout ou partie. Vérifiez en mairie.',
   },
-  approvedOn: 'Approbation le {{date}}',
+  approvedOn: 'Approbation du {{date}}',
   unknownApprovalDate: 'Date d’approbation non publiée',
   openPage: 'Ouvrir sur le Géoportail de l’urbanisme',
   filter: 'Filtrer les fichiers',

@@ -8,7 +8,7 @@ export const prospecting: Translations['prospecting'] = {
   source: 'Source : {{source}}. {{blindSpot}}',
   sourceLines: {
     parcels: 'Cadastre : le bâti récent peut manquer',
-    diagnostics: 'ADEME : anciens F et G électriques parfois reclassés',
+    diagnostics: 'ADEME : des F et G tout électrique ont pu être reclassés',
     permits: 'Sitadel : permis accordés seulement, peu de petits travaux, un mois de décalage',
   },
   extent: {

@@ -14,7 +14,8 @@ export const search: Translations['search'] = {
     openReference: 'Ouvrir cette référence cadastrale',
     openCoordinates: 'Aller à ces coordonnées',
     notFound: 'Aucune adresse trouvée',
-    notFoundHint: 'Vérifiez l’orthographe ou ajoutez la commune.',
+    notFoundHint:
+      'Vérifiez l’orthographe ou ajoutez la commune. Pour une parcelle, utilisez l’onglet Référence.',
   },
   coords: {
     lat: {

@@ -43,7 +43,7 @@ export const transactions: Translations['transactions'] = {
     },
     saleCount_one: '{{count, integer}} vente',
     saleCount_other: '{{count, integer}} ventes',
-    smallSample: '{{sales}}, peu représentatif',
+    smallSample: '{{sales}}, faible échantillon',
     noSample: 'Aucune vente retenue',
     nonePublished: 'Aucune vente publiée',
     notCoveredMeaning:

@@ -70,7 +70,7 @@ export const urbanPlan: Translations['urbanPlan'] = {
   extract: {
     plan: 'Document',
     planDate: 'du {{date}}',
-    approvedOn: 'Approbation le {{date}}',
+    approvedOn: 'Approbation du {{date}}',
     noApprovalDate: 'Date d’approbation non publiée',
     zoneCount_one: '{{count, integer}} zone',
     zoneCount_other: '{{count, integer}} zones',

@@ -13,8 +13,9 @@ export function ExtentTooLargeState({ onChooseMunicipality }: Props): ReactNode 
   const navigation = useAppNavigation();
   const viewExtent = useViewExtent();
   // The user has zoomed in since the extent was stored.
-  if (!isExtentTooLarge(viewExtent))
+  if (!isExtentTooLarge(viewExtent)) {
     return <ExtentPrompt onChooseMunicipality={onChooseMunicipality} />;
+  }
   return (
     <EmptyState
       icon="scan-outline"

@@ -57,7 +57,8 @@ function getPrecisionTag(
 
 export function listRowTags(row: ProspectingRow, localization: Localization): TagProps[] {
   const tags = [...listDatasetTags(row, localization), getPrecisionTag(row.address, localization)];
-  if (!row.position)
+  if (!row.position) {
     tags.push({ label: localization.t('prospecting.row.unlocated'), color: 'warning' });
+  }
   return tags.filter((tag) => tag !== null);
 }

@@ -6,6 +6,7 @@ import type { ProspectingQuery } from '../../../domain/prospecting/query';
 import type { ProspectingRow } from '../../../domain/prospecting/rows';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useLocalization } from '../../../hooks/useLocalization';
+import { useMatchingRows } from '../../../hooks/useMatchingRows';
 import { colors, contentColumn, spacing } from '../../../theme';
 import { ConnectionBanner } from '../../map/ConnectionBanner';
 import { MapAttribution } from '../../map/MapAttribution';
@@ -22,7 +23,7 @@ import { useRowPreview } from './useRowPreview';
 
 type Props = {
   query: ProspectingQuery;
-  rows: ProspectingRow[];
+  allRows: ProspectingRow[];
   /** The row that is previewed first. Without it, the map opens on every row. */
   initialRowId?: string;
   /** Shown while no row is previewed. */
@@ -34,13 +35,14 @@ type Props = {
 /** Covers the whole screen, so the list below keeps its layout and its scroll position. */
 export function ResultsMap({
   query,
-  rows,
+  allRows,
   initialRowId,
   footer,
   isCovered,
   onClose,
 }: Props): ReactNode {
   const { t } = useLocalization();
+  const { rows } = useMatchingRows(allRows);
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const [initialRow] = useState(() => rows.find((row) => row.id === initialRowId) ?? null);
