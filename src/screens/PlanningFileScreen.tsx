@@ -5,8 +5,8 @@ import { Screen } from '../components/layout/Screen';
 import { ScreenScrollView } from '../components/layout/ScreenScrollView';
 import { DownloadState } from '../components/planning/DownloadState';
 import { UnsupportedFileState } from '../components/planning/UnsupportedFileState';
+import { usePlanningFile } from '../components/planning/usePlanningFile';
 import { toFailure } from '../domain/failure';
-import { usePlanningFile } from '../hooks/usePlanningFile';
 import type { ScreenProps } from '../navigation/routes';
 
 export function PlanningFileScreen({ route, navigation }: ScreenProps<'PlanningFile'>): ReactNode {

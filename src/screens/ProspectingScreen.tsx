@@ -11,12 +11,12 @@ import { SearchResults } from '../components/prospecting/list/SearchResults';
 import { ResultsMap } from '../components/prospecting/map/ResultsMap';
 import { ResultSearchField } from '../components/prospecting/ResultSearchField';
 import { SortSheet } from '../components/prospecting/SortSheet';
+import { useProspectingSearch } from '../components/prospecting/useProspectingSearch';
 import { IconButton } from '../components/ui/IconButton';
 import { buildQuery } from '../domain/prospecting/criteria';
 import type { ProspectingRow } from '../domain/prospecting/rows';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useLocalization } from '../hooks/useLocalization';
-import { useProspectingSearch } from '../hooks/useProspectingSearch';
 import { useServices } from '../hooks/useServices';
 
 type SheetName = 'extent' | 'municipality' | 'filters' | 'sort' | 'export';

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBackHandler } from '../../hooks/useBackHandler';
-import { useDrawing } from '../../hooks/useDrawing';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
 import { useShowToast } from '../../hooks/useShowToast';
@@ -13,6 +12,7 @@ import { ScaleBar } from '../map/ScaleBar';
 import { DrawingToolbar } from './DrawingToolbar';
 import { MeasurementPanel } from './MeasurementPanel';
 import { ShapeStyleDialog } from './ShapeStyleDialog';
+import { useDrawing } from './useDrawing';
 
 const DEFAULT_STYLE: ShapeStyle = { legend: null, color: 'blue' };
 

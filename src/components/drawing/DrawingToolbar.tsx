@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SHAPE_KINDS } from '../../domain/shape';
-import { useDrawing } from '../../hooks/useDrawing';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
@@ -9,6 +8,7 @@ import { colors, radius, shadows, spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { ToolButton } from './ToolButton';
+import { useDrawing } from './useDrawing';
 
 const KIND_ICONS = { polygon: 'shapes-outline', line: 'analytics-outline' } as const;
 

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_POINT_COUNT } from '../../domain/shape';
 import { joinDetails } from '../../domain/text';
-import { useDrawing } from '../../hooks/useDrawing';
 import { useLocalization } from '../../hooks/useLocalization';
 import { colors, radius, shadows, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
+import { useDrawing } from './useDrawing';
 
 type PanelTexts = { label: string; value?: string; detail: string };
 

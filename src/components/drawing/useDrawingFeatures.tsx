@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useDrawing } from '../../hooks/useDrawing';
 import { applyOpacity, colors, shapeColors } from '../../theme';
 import { MapDot } from '../map/MapDot';
 import type { MapFeatures } from '../map/mapFeatures';
+import { useDrawing } from './useDrawing';
 
 const STROKE_WIDTH = 3;
 const VERTEX_DOT = <MapDot color={shapeColors.blue} />;

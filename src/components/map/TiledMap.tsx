@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../hooks/useLocalization';
 import { usePlatform } from '../../hooks/usePlatform';
-import { useTileLayers } from '../../hooks/useTileLayers';
 import type { MapViewProps } from '../../platform/mapView';
 import { colors } from '../../theme';
 import { EmptyState } from '../ui/EmptyState';
+import { useTileLayers } from './useTileLayers';
 
 type Props = Omit<MapViewProps, 'tileLayers'> & {
   /** The whole zoom level, which decides the visible layers. */

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { OVERLAYS } from '../../domain/mapLayers';
 import { joinDetails } from '../../domain/text';
-import { useHiddenOverlays } from '../../hooks/useHiddenOverlays';
 import { useLocalization } from '../../hooks/useLocalization';
 import { Banner } from '../ui/Banner';
+import { useHiddenOverlays } from './useHiddenOverlays';
 
 /** Says why an enabled overlay is not on the map. */
 export function OverlayNotice(): ReactNode {

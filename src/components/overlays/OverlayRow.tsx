@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Overlay } from '../../domain/mapLayers';
-import { useHiddenOverlays } from '../../hooks/useHiddenOverlays';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useSetting } from '../../hooks/useSetting';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
@@ -11,6 +10,7 @@ import { SwitchRow } from '../ui/SwitchRow';
 import { OpacitySlider } from './OpacitySlider';
 import { OVERLAY_ICONS } from './overlayIcons';
 import { OverlayLegend } from './OverlayLegend';
+import { useHiddenOverlays } from './useHiddenOverlays';
 
 /** Aligns the details with the row's title, after its icon tile. */
 const DETAILS_INDENT = 52;

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { getBoundsSize } from '../../domain/bounds';
 import { isExtentTooLarge, type SearchExtent } from '../../domain/prospecting/searchExtent';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useViewExtent } from '../../hooks/useViewExtent';
 import { ListRow } from '../ui/ListRow';
+import { useViewExtent } from './useViewExtent';
 
 type Props = { isFlush?: boolean; onSelect: (extent: SearchExtent) => void };
 

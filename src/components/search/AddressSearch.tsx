@@ -6,8 +6,6 @@ import { formatFullReference, parseParcelReference } from '../../domain/parcelRe
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useReferenceSearch } from '../../hooks/useReferenceSearch';
-import { useReturnToMap } from '../../hooks/useReturnToMap';
 import { useServices } from '../../hooks/useServices';
 import {
   getAddressSuggestionsQuery,
@@ -21,6 +19,8 @@ import { AddressSuggestions } from './AddressSuggestions';
 import { InseeCodeStatus } from './InseeCodeStatus';
 import { ReferenceOutcome } from './ReferenceOutcome';
 import { SEARCH_ICONS } from './searchIcons';
+import { useReferenceSearch } from './useReferenceSearch';
+import { useReturnToMap } from './useReturnToMap';
 
 const MIN_TEXT_LENGTH = 3;
 

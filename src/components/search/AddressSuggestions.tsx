@@ -2,7 +2,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { AddressSuggestion } from '../../domain/address';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useReturnToMap } from '../../hooks/useReturnToMap';
 import { useServices } from '../../hooks/useServices';
 import { QueryBlock } from '../common/QueryBlock';
 import { RowGroup } from '../ui/Card';
@@ -10,6 +9,7 @@ import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { SkeletonRow } from '../ui/Skeleton';
+import { useReturnToMap } from './useReturnToMap';
 
 const KIND_ICONS: Record<AddressSuggestion['kind'], IconName> = {
   housenumber: 'location-outline',

@@ -2,7 +2,6 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { MAX_DEGREES, parseCoordinates, parseDegrees, type Axis } from '../../domain/coordinates';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useReturnToMap } from '../../hooks/useReturnToMap';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
@@ -10,6 +9,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FieldError } from '../ui/FieldError';
 import { TextField, type TextFieldProps } from '../ui/TextField';
+import { useReturnToMap } from './useReturnToMap';
 
 /** The decimal pad of iOS has no minus sign. */
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';

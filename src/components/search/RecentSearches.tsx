@@ -4,7 +4,6 @@ import { parseParcelId } from '../../domain/parcelReference';
 import type { SearchEntry } from '../../domain/searchEntry';
 import { joinDetails } from '../../domain/text';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useReturnToMap } from '../../hooks/useReturnToMap';
 import { useServices } from '../../hooks/useServices';
 import { describeDay } from '../../i18n/describeDay';
 import { describeParcel } from '../../i18n/describeParcel';
@@ -13,6 +12,7 @@ import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { SEARCH_ICONS } from './searchIcons';
+import { useReturnToMap } from './useReturnToMap';
 
 export function RecentSearches(): ReactNode {
   const localization = useLocalization();

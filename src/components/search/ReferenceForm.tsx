@@ -9,7 +9,6 @@ import {
   type ParcelReference,
 } from '../../domain/parcelReference';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useReferenceSearch } from '../../hooks/useReferenceSearch';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -18,6 +17,7 @@ import { TextButton } from '../ui/TextButton';
 import { TextField, type TextFieldProps } from '../ui/TextField';
 import { InseeCodeStatus } from './InseeCodeStatus';
 import { ReferenceOutcome } from './ReferenceOutcome';
+import { useReferenceSearch } from './useReferenceSearch';
 
 type FieldName = keyof ParcelReference;
 

@@ -7,8 +7,6 @@ import {
 } from '../../domain/parcelReference';
 import { joinDetails } from '../../domain/text';
 import { useLocalization } from '../../hooks/useLocalization';
-import type { ReferenceSearch } from '../../hooks/useReferenceSearch';
-import { useReturnToMap } from '../../hooks/useReturnToMap';
 import { useServices } from '../../hooks/useServices';
 import { FailureNotice } from '../common/FailureNotice';
 import { Button } from '../ui/Button';
@@ -17,6 +15,8 @@ import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { SEARCH_ICONS } from './searchIcons';
+import type { ReferenceSearch } from './useReferenceSearch';
+import { useReturnToMap } from './useReturnToMap';
 
 function ParcelChooser({ parcels }: { parcels: Parcel[] }): ReactNode {
   const { t, formatLandArea } = useLocalization();

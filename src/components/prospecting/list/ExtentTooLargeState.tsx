@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { isExtentTooLarge, MAX_VIEW_AREA_KM2 } from '../../../domain/prospecting/searchExtent';
 import { useLocalization } from '../../../hooks/useLocalization';
-import { useViewExtent } from '../../../hooks/useViewExtent';
 import { useAppNavigation } from '../../../navigation/routes';
 import { EmptyState } from '../../ui/EmptyState';
+import { useViewExtent } from '../useViewExtent';
 import { ExtentPrompt } from './ExtentPrompt';
 
 type Props = { onChooseMunicipality: () => void };

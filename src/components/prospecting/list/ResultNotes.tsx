@@ -6,11 +6,11 @@ import type { ReadyResult } from '../../../domain/prospecting/result';
 import { isExtentTooLarge } from '../../../domain/prospecting/searchExtent';
 import { useCriteriaActions } from '../../../hooks/useCriteriaActions';
 import { useLocalization } from '../../../hooks/useLocalization';
-import { useViewExtent } from '../../../hooks/useViewExtent';
 import { describeFilters } from '../../../i18n/describeProspectingQuery';
 import { describeOmissions } from '../../../i18n/describeProspectingRows';
 import { Notice } from '../../ui/Notice';
 import { NoteLine } from '../NoteLine';
+import { useViewExtent } from '../useViewExtent';
 
 type Props = { criteria: ProspectingCriteria; result: ReadyResult | null };
 

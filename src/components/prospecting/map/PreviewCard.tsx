@@ -2,7 +2,6 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ProspectingRow } from '../../../domain/prospecting/rows';
 import { useLocalization } from '../../../hooks/useLocalization';
-import { useOpenRowParcel } from '../../../hooks/useOpenRowParcel';
 import { describeRowFields } from '../../../i18n/describeProspectingDetails';
 import { describeRowAddress } from '../../../i18n/describeProspectingRows';
 import { colors, radius, shadows, spacing } from '../../../theme';
@@ -12,6 +11,7 @@ import { DetailRow } from '../../ui/DetailRow';
 import { IconButton } from '../../ui/IconButton';
 import { NoteLine } from '../NoteLine';
 import { RowThumbnail } from '../RowThumbnail';
+import { useOpenRowParcel } from './useOpenRowParcel';
 
 type Props = {
   row: ProspectingRow;

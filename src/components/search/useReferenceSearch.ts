@@ -1,10 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { Keyboard } from 'react-native';
-import { toFailure, type Failure } from '../domain/failure';
-import type { ParcelReference } from '../domain/parcelReference';
-import { searchByReference, type ReferenceSearchResult } from '../services/search/referenceSearch';
+import { toFailure, type Failure } from '../../domain/failure';
+import type { ParcelReference } from '../../domain/parcelReference';
+import { useServices } from '../../hooks/useServices';
+import {
+  searchByReference,
+  type ReferenceSearchResult,
+} from '../../services/search/referenceSearch';
 import { useReturnToMap } from './useReturnToMap';
-import { useServices } from './useServices';
 
 export type ReferenceSearch = {
   isRunning: boolean;

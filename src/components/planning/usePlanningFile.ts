@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { DownloadProgress } from '../platform/fileSystem';
-import type { PlanningFileResult } from '../services/planning/planningFileService';
-import { useServices } from './useServices';
+import { useServices } from '../../hooks/useServices';
+import type { DownloadProgress } from '../../platform/fileSystem';
+import type { PlanningFileResult } from '../../services/planning/planningFileService';
 
 type PlanningFileState = {
   query: UseQueryResult<PlanningFileResult>;

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { MapTileLayer } from '../platform/mapView';
-import { listVisibleLayers } from '../services/tiles/visibleLayers';
-import { useIsOnline } from './useIsOnline';
-import { useServices } from './useServices';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useServices } from '../../hooks/useServices';
+import type { MapTileLayer } from '../../platform/mapView';
+import { listVisibleLayers } from '../../services/tiles/visibleLayers';
 
 /** Returns the tile layers of a map at `zoom`, following the settings and the network state. */
 export function useTileLayers(zoom: number): MapTileLayer[] {

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
-import type { SearchExtent } from '../domain/prospecting/searchExtent';
-import { useServices } from './useServices';
+import type { SearchExtent } from '../../domain/prospecting/searchExtent';
+import { useServices } from '../../hooks/useServices';
 
 /** Returns what the home map shows, as a search extent. */
 export function useViewExtent(): Extract<SearchExtent, { kind: 'view' }> {

@@ -5,8 +5,8 @@ import {
   measureDrawing,
   type Drawing,
   type DrawingMeasurement,
-} from '../domain/drawing';
-import { useServices } from './useServices';
+} from '../../domain/drawing';
+import { useServices } from '../../hooks/useServices';
 
 /** Returns the shape being drawn with its live measurement; an empty one outside measure mode. */
 export function useDrawing(): Drawing & { measurement: DrawingMeasurement } {

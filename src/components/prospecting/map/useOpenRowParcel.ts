@@ -1,8 +1,8 @@
-import type { ProspectingRow } from '../domain/prospecting/rows';
-import { useAppNavigation } from '../navigation/routes';
-import { STREET_ZOOM } from '../services/map/cameraService';
-import { ADDRESS_SNAP_RADIUS_M } from '../services/search/searchService';
-import { useServices } from './useServices';
+import type { ProspectingRow } from '../../../domain/prospecting/rows';
+import { useServices } from '../../../hooks/useServices';
+import { useAppNavigation } from '../../../navigation/routes';
+import { STREET_ZOOM } from '../../../services/map/cameraService';
+import { ADDRESS_SNAP_RADIUS_M } from '../../../services/search/searchService';
 
 /** A diagnostic is positioned at its house number, and a permit inside its parcel. */
 const SNAP_RADII_M = { diagnostics: ADDRESS_SNAP_RADIUS_M, permits: 0 };

@@ -1,10 +1,10 @@
-import { MIN_CADASTRE_ZOOM, TILE_LAYERS } from '../config/tileLayers';
-import { MAX_POINT_COUNT } from '../domain/drawing';
-import type { LatLon } from '../domain/geo';
-import { getMapZoom } from '../storage/mapStore';
-import { useLocalization } from './useLocalization';
-import { useServices } from './useServices';
-import { useShowToast } from './useShowToast';
+import { MIN_CADASTRE_ZOOM, TILE_LAYERS } from '../../config/tileLayers';
+import { MAX_POINT_COUNT } from '../../domain/drawing';
+import type { LatLon } from '../../domain/geo';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useServices } from '../../hooks/useServices';
+import { useShowToast } from '../../hooks/useShowToast';
+import { getMapZoom } from '../../storage/mapStore';
 
 /** Returns the handler of a tap on the home map: it adds a vertex, opens a zone or selects a parcel. */
 export function useMapTap(onZoneTap: (point: LatLon) => void): (point: LatLon) => void {

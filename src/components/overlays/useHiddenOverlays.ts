@@ -1,11 +1,11 @@
 import { useStore } from 'zustand';
-import { TILE_LAYERS } from '../config/tileLayers';
-import type { Overlay } from '../domain/mapLayers';
-import { getMapZoom } from '../storage/mapStore';
-import { useIsOnline } from './useIsOnline';
-import { useLocalization } from './useLocalization';
-import { useServices } from './useServices';
-import { useSetting } from './useSetting';
+import { TILE_LAYERS } from '../../config/tileLayers';
+import type { Overlay } from '../../domain/mapLayers';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useServices } from '../../hooks/useServices';
+import { useSetting } from '../../hooks/useSetting';
+import { getMapZoom } from '../../storage/mapStore';
 
 type HiddenOverlays = { hiddenOverlays: Overlay[]; message: string };
 

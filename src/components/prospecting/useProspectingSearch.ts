@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { getResultKey, type ProspectingQuery } from '../domain/prospecting/query';
-import { sortRows } from '../domain/prospecting/rowList';
-import type { ProspectingRow } from '../domain/prospecting/rows';
-import { getSearchState, type SearchState } from '../services/prospecting/prospectingService';
-import { useIsOnline } from './useIsOnline';
-import { useServices } from './useServices';
+import { getResultKey, type ProspectingQuery } from '../../domain/prospecting/query';
+import { sortRows } from '../../domain/prospecting/rowList';
+import type { ProspectingRow } from '../../domain/prospecting/rows';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useServices } from '../../hooks/useServices';
+import { getSearchState, type SearchState } from '../../services/prospecting/prospectingService';
 
 /** `rows` are sorted, and empty unless `state` is ready. */
 type ProspectingSearch = { state: SearchState; rows: ProspectingRow[] };

@@ -1,6 +1,6 @@
 import { Keyboard } from 'react-native';
-import { useAppNavigation } from '../navigation/routes';
-import { useReportError } from './useReportError';
+import { useReportError } from '../../hooks/useReportError';
+import { useAppNavigation } from '../../navigation/routes';
 
 /** Returns a function that shows the home map while `work` completes, and reports its failure. */
 export function useReturnToMap(): (work: Promise<void>) => void {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useServices } from './useServices';
+import { useServices } from '../../hooks/useServices';
 
 /** Keeps the parcel and tile caches in step with the home map, and watches the tile provider. */
 export function useMapBackgroundTasks(): void {
