@@ -9,8 +9,8 @@ import { Notice } from '../components/ui/Notice';
 import { Section } from '../components/ui/Section';
 import { DATA_CREDITS } from '../config/dataCredits';
 import { useLocalization } from '../hooks/useLocalization';
+import { useOpenUrl } from '../hooks/useOpenUrl';
 import { usePlatform } from '../hooks/usePlatform';
-import { useReportError } from '../hooks/useReportError';
 
 const PRIVACY_TOPICS = [
   { id: 'onDevice', icon: 'lock-closed-outline' },
@@ -21,15 +21,15 @@ const PRIVACY_TOPICS = [
 
 export function AboutScreen(): ReactNode {
   const { t } = useLocalization();
-  const platform = usePlatform();
-  const reportError = useReportError();
+  const { appVersion } = usePlatform();
+  const openUrl = useOpenUrl();
   return (
     <Screen title={t('about.title')} subtitle={t('about.subtitle')}>
       <ScreenScrollView>
         <RowGroup>
           <ListRow
             leading={<BrandMark size={48} />}
-            title={t('about.version', { version: platform.appVersion })}
+            title={t('about.version', { version: appVersion })}
             subtitle={t('common.tagline')}
           />
         </RowGroup>
@@ -54,7 +54,7 @@ export function AboutScreen(): ReactNode {
                 title={t(`about.sources.${id}.title`)}
                 subtitle={t(`about.sources.${id}.credit`)}
                 trailing={<Icon name="open-outline" size={18} color="accent" />}
-                onPress={() => platform.openUrl(url).catch(reportError)}
+                onPress={() => openUrl(url)}
               />
             ))}
           </RowGroup>

@@ -27,13 +27,11 @@ export const colors = {
   error: '#b91c1c',
   warningTint: '#fef3dc',
   informationTint: '#e7eefe',
-  errorTint: '#fdeaea',
 
   onDark: '#ffffff',
   onDarkMuted: '#dbe7ee',
   onDarkError: '#fca5a5',
   onDarkSurface: 'rgba(255, 255, 255, 0.12)',
-  onDarkSurfacePressed: 'rgba(255, 255, 255, 0.24)',
   onDarkBorder: 'rgba(255, 255, 255, 0.2)',
   /** Panels and labels that float over the map. */
   darkPanel: 'rgba(12, 24, 41, 0.95)',

@@ -3,6 +3,7 @@ import type { Failure } from '../../domain/failure';
 import { useLocalization } from '../../hooks/useLocalization';
 import { describeFailure } from '../../i18n/describeFailure';
 import { EmptyState } from '../ui/EmptyState';
+import { getFailureIcon } from './failureIcon';
 
 type Props = { failure: Failure; onRetry: () => void };
 
@@ -13,7 +14,7 @@ export function FailureState({ failure, onRetry }: Props): ReactNode {
   return (
     <EmptyState
       tone="warning"
-      icon={'source' in failure ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      icon={getFailureIcon(failure)}
       title={title}
       message={message}
       action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}

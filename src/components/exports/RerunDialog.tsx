@@ -8,6 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { describeUnsavedOutcome, getExportName } from '../../i18n/describeExport';
 import { describeFailure } from '../../i18n/describeFailure';
 import { useAppNavigation } from '../../navigation/routes';
+import { getFailureIcon } from '../common/failureIcon';
 import type { ButtonProps } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { ExportProgressBar } from './ExportProgressBar';
@@ -65,7 +66,7 @@ export function RerunDialog({ rerun }: Props): ReactNode {
     const { title, message } = describeFailure(state.failure, t);
     return (
       <Dialog
-        icon={'source' in state.failure ? 'cloud-offline-outline' : 'alert-circle-outline'}
+        icon={getFailureIcon(state.failure)}
         iconColor="warning"
         title={title}
         message={message}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocalization } from '../../hooks/useLocalization';
-import { usePlatform } from '../../hooks/usePlatform';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { colors, sizes, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -12,13 +11,12 @@ const AERONAUTICAL_INFORMATION_URL = 'https://www.sia.aviation-civile.gouv.fr/';
 /** The dataset omits temporary restrictions; this links to the service that publishes them. */
 export function DroneDisclaimer(): ReactNode {
   const { t } = useLocalization();
-  const platform = usePlatform();
-  const openAction = useAsyncAction(() => platform.openUrl(AERONAUTICAL_INFORMATION_URL));
+  const openUrl = useOpenUrl();
   return (
     <Pressable
       role="link"
       accessibilityHint={t('overlays.drone.openNotices')}
-      onPress={() => openAction.run()}
+      onPress={() => openUrl(AERONAUTICAL_INFORMATION_URL)}
       style={({ pressed }) => [styles.link, pressed && styles.pressed]}
     >
       <AppText variant="secondary" color="textSecondary" style={styles.text}>

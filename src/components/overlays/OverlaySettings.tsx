@@ -1,7 +1,7 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { OVERLAYS } from '../../domain/mapLayers';
 import { useLocalization } from '../../hooks/useLocalization';
-import { Divider } from '../ui/Divider';
+import { DividedList } from '../ui/DividedList';
 import { Section } from '../ui/Section';
 import { OverlayRow } from './OverlayRow';
 
@@ -9,12 +9,11 @@ export function OverlaySettings(): ReactNode {
   const { t } = useLocalization();
   return (
     <Section title={t('overlays.title')}>
-      {OVERLAYS.map((overlay, index) => (
-        <Fragment key={overlay}>
-          {index > 0 && <Divider />}
-          <OverlayRow overlay={overlay} />
-        </Fragment>
-      ))}
+      <DividedList>
+        {OVERLAYS.map((overlay) => (
+          <OverlayRow key={overlay} overlay={overlay} />
+        ))}
+      </DividedList>
     </Section>
   );
 }

@@ -47,7 +47,7 @@ export function ZoneDetails({ zone }: Props): ReactNode {
       {regulationLink && (
         <Button
           icon={regulationLink.kind === 'pdf' ? 'book-outline' : 'open-outline'}
-          label={kind === 'zone' ? t('zoning.openRegulation') : t('overlays.zone.openDocument')}
+          label={t(kind === 'zone' ? 'zoning.openRegulation' : 'zoning.openDocument')}
           onPress={() => openRegulation(regulationLink, t(`zoning.${kind}`, { code }))}
         />
       )}

@@ -1,14 +1,12 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { LatLon } from '../../domain/geo';
 import type { Sector, Zone } from '../../domain/zone';
+import { useOptionalQueryData } from '../../hooks/useOptionalQueryData';
 import { useServices } from '../../hooks/useServices';
 import type { MapPolygon } from '../../platform/mapView';
 import { getZoneAtPointQuery } from '../../services/overlays/overlayQueries';
 import { applyOpacity, colors } from '../../theme';
 import { toMapPolygons } from '../map/mapFeatures';
-
-const IDLE_QUERY = { queryKey: ['zoneAtPoint', null], queryFn: skipToken } as const;
 
 /** A white casing keeps the outline legible over every zone colour. */
 function buildZonePolygons({ code, geometry }: Zone | Sector): MapPolygon[] {
@@ -28,8 +26,6 @@ function buildZonePolygons({ code, geometry }: Zone | Sector): MapPolygon[] {
 
 export function useZoneHighlight(point: LatLon | null): MapPolygon[] {
   const services = useServices();
-  const { data: zone } = useQuery<Zone | Sector | null>(
-    point ? getZoneAtPointQuery(services, point) : IDLE_QUERY,
-  );
+  const zone = useOptionalQueryData(point && getZoneAtPointQuery(services, point));
   return useMemo(() => (zone ? buildZonePolygons(zone) : []), [zone]);
 }

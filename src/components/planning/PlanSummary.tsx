@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PlanningDocument } from '../../domain/planningDocument';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocalization } from '../../hooks/useLocalization';
-import { usePlatform } from '../../hooks/usePlatform';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -16,8 +15,7 @@ type Props = { plan: PlanningDocument };
 
 export function PlanSummary({ plan }: Props): ReactNode {
   const { t, formatDate } = useLocalization();
-  const platform = usePlatform();
-  const openPageAction = useAsyncAction(() => platform.openUrl(plan.pageUrl));
+  const openUrl = useOpenUrl();
   const { type, status, approvalDate, files } = plan;
   const approvalText = approvalDate
     ? t('planningDocuments.approvedOn', { date: formatDate(approvalDate) })
@@ -42,7 +40,7 @@ export function PlanSummary({ plan }: Props): ReactNode {
             icon="open-outline"
             color="accent"
             label={t('planningDocuments.openPage')}
-            onPress={openPageAction.run}
+            onPress={() => openUrl(plan.pageUrl)}
           />
         </View>
         <View style={styles.tags}>

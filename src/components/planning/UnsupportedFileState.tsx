@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocalization } from '../../hooks/useLocalization';
-import { usePlatform } from '../../hooks/usePlatform';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { EmptyState } from '../ui/EmptyState';
 
 type Props = { reason: 'notPdf' | 'tooLarge'; url: string; onRetry: () => void };
 
 export function UnsupportedFileState({ reason, url, onRetry }: Props): ReactNode {
   const { t } = useLocalization();
-  const platform = usePlatform();
-  const openAction = useAsyncAction(() => platform.openUrl(url));
+  const openUrl = useOpenUrl();
   return (
     <EmptyState
       tone="warning"
@@ -19,7 +17,7 @@ export function UnsupportedFileState({ reason, url, onRetry }: Props): ReactNode
       action={{
         label: t('planningDocuments.download.openInBrowser'),
         icon: 'open-outline',
-        onPress: openAction.run,
+        onPress: () => openUrl(url),
       }}
       // A maintenance page served in place of the PDF is temporary.
       secondaryAction={

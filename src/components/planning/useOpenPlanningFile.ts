@@ -2,20 +2,18 @@ import { Keyboard } from 'react-native';
 import type { PlanningFile } from '../../domain/planningDocument';
 import { joinDetails } from '../../domain/text';
 import { useLocalization } from '../../hooks/useLocalization';
-import { usePlatform } from '../../hooks/usePlatform';
-import { useReportError } from '../../hooks/useReportError';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useAppNavigation } from '../../navigation/routes';
 
 /** Returns a function that opens a PDF in the app's viewer, and any other file in the browser. */
 export function useOpenPlanningFile(municipalityName: string): (file: PlanningFile) => void {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
-  const platform = usePlatform();
-  const reportError = useReportError();
+  const openUrl = useOpenUrl();
 
   return ({ title, category, link: { kind, url } }) => {
     if (kind === 'web') {
-      platform.openUrl(url).catch(reportError);
+      openUrl(url);
       return;
     }
     Keyboard.dismiss();

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ProspectingCriteria } from '../../domain/prospecting/criteria';
 import { countActiveFilters } from '../../domain/prospecting/filters';
 import { DATASETS } from '../../domain/prospecting/query';
 import { useCriteriaActions } from '../../hooks/useCriteriaActions';
 import { useLocalization } from '../../hooks/useLocalization';
 import { describeExtent } from '../../i18n/describeProspectingQuery';
-import { colors, radius, sizes, spacing } from '../../theme';
+import { colors, radius, spacing } from '../../theme';
 import { MunicipalityButton } from '../common/MunicipalityButton';
 import { AppText } from '../ui/AppText';
+import { HeaderFieldButton } from '../ui/HeaderFieldButton';
 import { Icon } from '../ui/Icon';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
@@ -33,15 +34,13 @@ export function CriteriaBar({ criteria, onEditExtent, onEditFilters }: Props): R
           label={extent ? describeExtent(extent, localization) : t('prospecting.extent.choose')}
           onPress={onEditExtent}
         />
-        <Pressable
-          role="button"
-          aria-label={
+        <HeaderFieldButton
+          accessibilityLabel={
             activeCount > 0
               ? t('prospecting.filters.activeButton', { activeCount })
               : t('prospecting.filters.title')
           }
-          onPress={() => onEditFilters()}
-          style={({ pressed }) => [styles.filterButton, pressed && styles.pressed]}
+          onPress={onEditFilters}
         >
           <Icon name="options-outline" />
           {activeCount > 0 && (
@@ -51,7 +50,7 @@ export function CriteriaBar({ criteria, onEditExtent, onEditFilters }: Props): R
               </AppText>
             </View>
           )}
-        </Pressable>
+        </HeaderFieldButton>
       </View>
     </>
   );
@@ -59,16 +58,6 @@ export function CriteriaBar({ criteria, onEditExtent, onEditFilters }: Props): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  filterButton: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.surface,
-  },
-  pressed: { backgroundColor: colors.surfacePressed },
   badge: {
     minWidth: 20,
     alignItems: 'center',

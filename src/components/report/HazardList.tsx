@@ -4,8 +4,8 @@ import { joinDetails } from '../../domain/text';
 import { useLocalization } from '../../hooks/useLocalization';
 import { describeHazard } from '../../i18n/describeHazard';
 import { AppText } from '../ui/AppText';
+import { DividedList } from '../ui/DividedList';
 import { Section } from '../ui/Section';
-import { DividedList } from './DividedList';
 import { HazardRow } from './HazardRow';
 
 /** Hazards that need attention get a row each; the others are only named. */

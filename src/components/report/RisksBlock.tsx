@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import type { Parcel } from '../../domain/parcel';
 import { isForOtherMunicipality, type RiskSummary } from '../../domain/risk';
 import { useLocalization } from '../../hooks/useLocalization';
-import { usePlatform } from '../../hooks/usePlatform';
-import { useReportError } from '../../hooks/useReportError';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../hooks/useServices';
 import { getRiskSummaryQuery } from '../../services/reports/riskQueries';
 import { QueryBlock } from '../common/QueryBlock';
@@ -18,8 +17,7 @@ type Props = { parcel: Parcel };
 
 function RiskDetails({ parcel, summary }: Props & { summary: RiskSummary }): ReactNode {
   const { t } = useLocalization();
-  const platform = usePlatform();
-  const reportError = useReportError();
+  const openUrl = useOpenUrl();
   const { address, url } = summary;
   return (
     <>
@@ -36,7 +34,7 @@ function RiskDetails({ parcel, summary }: Props & { summary: RiskSummary }): Rea
           variant="secondary"
           icon="open-outline"
           label={t('risks.openReport')}
-          onPress={() => void platform.openUrl(url).catch(reportError)}
+          onPress={() => openUrl(url)}
         />
       )}
     </>

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import type { ParcelTransactions } from '../../domain/transaction';
 import { useLocalization } from '../../hooks/useLocalization';
+import { DividedList } from '../ui/DividedList';
 import { Notice } from '../ui/Notice';
 import { TextButton } from '../ui/TextButton';
-import { DividedList } from './DividedList';
 import { TransactionListRow } from './TransactionListRow';
 
 const COLLAPSED_ROW_COUNT = 3;

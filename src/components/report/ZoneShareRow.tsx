@@ -31,7 +31,7 @@ export function ZoneShareRow({ zoneShare: { zone, share } }: Props): ReactNode {
     >
       {link && (
         <AppText variant="secondaryStrong" color="accent" style={styles.link}>
-          {t(zone.kind === 'zone' ? 'zoning.openRegulation' : 'urbanPlan.openDocument')}
+          {t(zone.kind === 'zone' ? 'zoning.openRegulation' : 'zoning.openDocument')}
         </AppText>
       )}
     </ListRow>

@@ -8,8 +8,8 @@ import { useServices } from '../../hooks/useServices';
 import { getParcelZoningQuery } from '../../services/reports/urbanPlanQueries';
 import { spacing } from '../../theme';
 import { QueryBlock } from '../common/QueryBlock';
+import { DividedList } from '../ui/DividedList';
 import { Notice } from '../ui/Notice';
-import { DividedList } from './DividedList';
 import { ZoneShareRow } from './ZoneShareRow';
 
 function ZoningDetails({ zoning }: { zoning: ParcelZoning }): ReactNode {

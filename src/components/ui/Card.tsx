@@ -1,7 +1,7 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radius, shadows, spacing } from '../../theme';
-import { Divider } from './Divider';
+import { DividedList } from './DividedList';
 
 /** A padded white surface. */
 export function Card({ style, ...viewProps }: ViewProps): ReactNode {
@@ -9,18 +9,8 @@ export function Card({ style, ...viewProps }: ViewProps): ReactNode {
 }
 
 /** A card of rows, with a divider between consecutive children. */
-export function RowGroup({ children, style, ...viewProps }: ViewProps): ReactNode {
-  const rows = Children.toArray(children).filter(isValidElement);
-  return (
-    <View style={[styles.surface, styles.clipped, style]} {...viewProps}>
-      {rows.map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
-    </View>
-  );
+export function RowGroup({ style, ...viewProps }: ViewProps): ReactNode {
+  return <DividedList style={[styles.surface, styles.clipped, style]} {...viewProps} />;
 }
 
 type RowGroupItemProps = { isFirst: boolean; isLast: boolean; children: ReactNode };

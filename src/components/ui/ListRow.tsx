@@ -22,7 +22,6 @@ export type ListRowProps = Pick<PressableProps, 'role' | 'aria-checked' | 'acces
   /** Removes the side padding, for a row that is not inside a card. */
   isFlush?: boolean;
   onPress?: () => void;
-  onLongPress?: () => void;
 };
 
 export function ListRow({

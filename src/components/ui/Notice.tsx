@@ -5,14 +5,13 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TextButton, type TextButtonProps } from './TextButton';
 
-type Tone = 'information' | 'warning' | 'error';
+type Tone = 'information' | 'warning';
 
 type Props = { tone?: Tone; title?: string; message: string; action?: TextButtonProps };
 
 const ICONS: Record<Tone, IconName> = {
   information: 'information-circle-outline',
   warning: 'warning-outline',
-  error: 'alert-circle-outline',
 };
 
 /** A tinted message inside the content of a screen or a sheet. */

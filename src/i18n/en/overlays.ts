@@ -36,7 +36,6 @@ export const overlays = {
       'The municipality may follow the national rules, or its plan may not be online. Ask the town hall.',
     noRegulation: 'No regulation is published for this zone.',
     nationalRules: 'A carte communale has no regulation of its own: the national rules apply.',
-    openDocument: 'Open the document',
     openParcel: 'Open the parcel',
   },
   coordinates: 'Coordinates',

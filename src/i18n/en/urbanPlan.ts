@@ -23,7 +23,6 @@ export const urbanPlan = {
       'The Géoportail de l’urbanisme has no zoning for this parcel. A plan may still apply: ask the town hall.',
   },
   unzoned: 'No zoning is published for {{share}} of the parcel.',
-  openDocument: 'Open the document',
   unnamedRule: 'Not labelled',
   planTypes: {
     PLU: 'Local urban plan (PLU)',

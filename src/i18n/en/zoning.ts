@@ -14,4 +14,5 @@ export const zoning = {
   },
   regulation: 'Regulation',
   openRegulation: 'Open the regulation',
+  openDocument: 'Open the document',
 };

@@ -38,7 +38,6 @@ export const overlays: Translations['overlays'] = {
     noRegulation: 'Aucun règlement n’est publié pour cette zone.',
     nationalRules:
       'Une carte communale n’a pas de règlement propre : le règlement national s’applique.',
-    openDocument: 'Ouvrir le document',
     openParcel: 'Voir la parcelle',
   },
   coordinates: 'Coordonnées',

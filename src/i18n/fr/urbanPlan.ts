@@ -25,7 +25,6 @@ export const urbanPlan: Translations['urbanPlan'] = {
       'Le Géoportail de l’urbanisme n’a pas de zonage pour cette parcelle. Un document peut néanmoins s’appliquer : renseignez-vous en mairie.',
   },
   unzoned: 'Aucun zonage n’est publié sur {{share}} de la parcelle.',
-  openDocument: 'Ouvrir le document',
   unnamedRule: 'Sans libellé',
   planTypes: {
     PLU: 'Plan local d’urbanisme (PLU)',

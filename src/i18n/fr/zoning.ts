@@ -16,4 +16,5 @@ export const zoning: Translations['zoning'] = {
   },
   regulation: 'Règlement',
   openRegulation: 'Ouvrir le règlement',
+  openDocument: 'Ouvrir le document',
 };

@@ -1,24 +1,15 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
 import type { EnergyClassCounts } from '../../../domain/diagnostic';
 import type { ProspectingCriteria } from '../../../domain/prospecting/criteria';
 import type { ProspectingFilters } from '../../../domain/prospecting/filters';
+import { useOptionalQueryData } from '../../../hooks/useOptionalQueryData';
 import { useServices } from '../../../hooks/useServices';
 import {
   getEnergyClassCountsQuery,
   getRowCountQuery,
 } from '../../../services/prospecting/countQueries';
-import type { Query } from '../../../services/query';
 
 /** A count is null while it loads, after a failure, and when no request gives it exactly. */
 type FilterCounts = { rowCount: number | null; classCounts: EnergyClassCounts | null };
-
-function useOptionalData<Data>(query: Query<Data> | null): Data | null {
-  const { data } = useQuery({
-    queryKey: query?.queryKey ?? ['skippedCount'],
-    queryFn: query?.queryFn ?? skipToken,
-  });
-  return data ?? null;
-}
 
 /** Makes no request without an extent or without `filters`. */
 export function useFilterCounts(
@@ -27,10 +18,10 @@ export function useFilterCounts(
 ): FilterCounts {
   const services = useServices();
   const isCountable = extent !== null && filters !== null;
-  const rowCount = useOptionalData(
+  const rowCount = useOptionalQueryData(
     isCountable ? getRowCountQuery(services, dataset, extent, filters) : null,
   );
-  const classCounts = useOptionalData(
+  const classCounts = useOptionalQueryData(
     isCountable && dataset === 'diagnostics'
       ? getEnergyClassCountsQuery(services, extent, filters)
       : null,
