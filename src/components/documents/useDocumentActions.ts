@@ -1,11 +1,10 @@
-import type { TFunction } from 'i18next';
 import type { DocumentRecord } from '../../domain/documentRecord';
-import { joinDetails } from '../../domain/text';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useReportError } from '../../hooks/useReportError';
 import { useServices } from '../../hooks/useServices';
-import { useAppNavigation, type RouteParams } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/routes';
+import { getViewerParams } from './viewerParams';
 
 type RecordAction = (record: DocumentRecord) => void;
 
@@ -15,18 +14,6 @@ export type DocumentActions = {
   retryDocument: RecordAction;
   cancelDocument: RecordAction;
 };
-
-export function getViewerParams(
-  record: DocumentRecord,
-  uri: string,
-  t: TFunction,
-): RouteParams['PdfViewer'] {
-  return {
-    uri,
-    title: t(`documents.types.${record.type}.title`),
-    subtitle: joinDetails([t('parcel.title', { label: record.parcelLabel }), record.municipality]),
-  };
-}
 
 /** Call it once per list, so that two rows cannot open two share sheets. */
 export function useDocumentActions(): DocumentActions {

@@ -4,7 +4,7 @@ import type { DocumentRecord } from '../../domain/documentRecord';
 import { useLocalization } from '../../hooks/useLocalization';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useAppNavigation } from '../../navigation/routes';
-import { getViewerParams } from './useDocumentActions';
+import { getViewerParams } from './viewerParams';
 
 /** Opens a single document once it is ready, and goes back once every document is cancelled. */
 export function useLeaveWhenFinished(records: DocumentRecord[], areAllReady: boolean): void {

@@ -1,73 +1,40 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { formatCoordinates, parseCoordinates } from '../../domain/coordinates';
 import { formatFullReference, parseParcelReference } from '../../domain/parcelReference';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
-import {
-  getAddressSuggestionsQuery,
-  keepPreviousMatches,
-} from '../../services/search/searchQueries';
-import { colors } from '../../theme';
 import { SearchField } from '../common/SearchField';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { AddressSuggestions } from './AddressSuggestions';
-import { InseeCodeStatus } from './InseeCodeStatus';
 import { ReferenceOutcome } from './ReferenceOutcome';
+import { ReferenceSuggestion } from './ReferenceSuggestion';
 import { SEARCH_ICONS } from './searchIcons';
+import { useAddressSuggestions } from './useAddressSuggestions';
 import { useReferenceSearch } from './useReferenceSearch';
 import { useReturnToMap } from './useReturnToMap';
 
-const MIN_TEXT_LENGTH = 3;
-
-/** References and coordinates are recognised on the device, and never sent to the geocoder. */
-function isAddressText(text: string): boolean {
-  return text.length >= MIN_TEXT_LENGTH && !parseParcelReference(text) && !parseCoordinates(text);
-}
-
+/** One field that accepts an address, a parcel reference or coordinates. */
 export function AddressSearch(): ReactNode {
   const { t } = useLocalization();
-  const services = useServices();
-  const isOnline = useIsOnline();
+  const { search } = useServices();
   const returnToMap = useReturnToMap();
   const referenceSearch = useReferenceSearch();
   const [text, setText] = useState('');
-  const searchText = useDebouncedValue(text.trim());
-  const query = useQuery({
-    ...getAddressSuggestionsQuery(services, searchText),
-    enabled: isOnline && isAddressText(searchText),
-    placeholderData: keepPreviousMatches,
-  });
-  const submission = useMutation({
-    mutationFn: () =>
-      services.queryClient.fetchQuery(getAddressSuggestionsQuery(services, text.trim())),
-  });
+  const addressSuggestions = useAddressSuggestions(text);
   const reference = parseParcelReference(text);
   const point = parseCoordinates(text);
 
   function handleChangeText(newText: string): void {
     referenceSearch.reset();
-    submission.reset();
+    addressSuggestions.cancelSubmission();
     setText(newText);
-  }
-
-  /** Does not wait for the debounce delay. The callback is dropped when the text changes. */
-  function openFirstAddress(): void {
-    submission.mutate(undefined, {
-      onSuccess([suggestion]) {
-        if (suggestion) returnToMap(services.search.openAddress(suggestion));
-      },
-    });
   }
 
   function openFirstSuggestion(): void {
     if (reference) referenceSearch.run(reference);
-    else if (point) returnToMap(services.search.openCoordinates(point));
-    else openFirstAddress();
+    else if (point) returnToMap(search.openCoordinates(point));
+    else addressSuggestions.submitText();
   }
 
   return (
@@ -81,24 +48,11 @@ export function AddressSearch(): ReactNode {
         onSubmitEditing={openFirstSuggestion}
       />
       {reference && (
-        <RowGroup>
-          <ListRow
-            {...SEARCH_ICONS.reference}
-            title={formatFullReference(reference)}
-            subtitle={t('search.address.openReference')}
-            trailing={
-              referenceSearch.isRunning ? <ActivityIndicator color={colors.accent} /> : undefined
-            }
-            onPress={openFirstSuggestion}
-          />
-        </RowGroup>
-      )}
-      {reference && (
-        <InseeCodeStatus
-          code={reference.inseeCode}
-          onSelectCode={(inseeCode) =>
-            handleChangeText(formatFullReference({ ...reference, inseeCode }))
-          }
+        <ReferenceSuggestion
+          reference={reference}
+          isSearching={referenceSearch.isRunning}
+          onOpen={openFirstSuggestion}
+          onChange={(newReference) => handleChangeText(formatFullReference(newReference))}
         />
       )}
       <ReferenceOutcome
@@ -115,7 +69,7 @@ export function AddressSearch(): ReactNode {
           />
         </RowGroup>
       )}
-      {isOnline && isAddressText(text.trim()) && <AddressSuggestions query={query} />}
+      {addressSuggestions.query && <AddressSuggestions query={addressSuggestions.query} />}
     </>
   );
 }
