@@ -16,11 +16,11 @@ function runLoop(itemCount: number, signal?: AbortSignal): Promise<number[]> {
 }
 
 /** Returns the longest simulated time between two turns of the event loop. */
-async function findLongestBlock(work: () => Promise<unknown>): Promise<number> {
+async function findLongestBlock(runWorkload: () => Promise<unknown>): Promise<number> {
   let turnStartMs = nowMs;
   let longestBlockMs = 0;
   let isDone = false;
-  void work().then(() => (isDone = true));
+  void runWorkload().then(() => (isDone = true));
   while (!isDone) {
     await yieldToEventLoop();
     longestBlockMs = Math.max(longestBlockMs, nowMs - turnStartMs);
@@ -56,4 +56,34 @@ it('lets a short loop finish during a long one', async () => {
 
 it('rejects at the next slice once the signal is aborted', async () => {
   await expect(runLoop(10, AbortSignal.abort())).rejects.toBeInstanceOf(CancellationError);
+});
+
+it('resumes the loops that are queued behind a cancelled one', async () => {
+  const results = await Promise.allSettled([runLoop(10, AbortSignal.abort()), runLoop(10)]);
+
+  expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
+});
+
+describe('after a fake clock has discarded its timers', () => {
+  function runLoopWithDiscardedTimers(itemCount: number): Promise<number[]> {
+    jest.useFakeTimers({ doNotFake: ['Date'] });
+    const loop = runLoop(itemCount);
+    jest.useRealTimers();
+    return loop;
+  }
+
+  it('completes a later loop', async () => {
+    const suspendedLoop = runLoopWithDiscardedTimers(10);
+
+    const [results] = await Promise.all([runLoop(10), suspendedLoop]);
+
+    expect(results).toHaveLength(10);
+  });
+
+  it('still yields once the date has moved back', async () => {
+    await runLoopWithDiscardedTimers(1);
+    nowMs -= 60_000;
+
+    expect(await findLongestBlock(() => runLoop(20))).toBeLessThan(100);
+  });
 });

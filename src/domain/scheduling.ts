@@ -6,32 +6,45 @@ import { throwIfCancelled } from './errors';
  */
 const TIME_SLICE_MS = 30;
 
-/** Shared, so that consecutive short loops do not add up to one long block. */
-let currentSliceEndMs: number | null = null;
-let lastQueuedSlice = Promise.resolve();
+// The state is module-level because it describes the one event loop that all callers share.
 
-/** The first call in a turn of the event loop starts that turn's slice. */
-function getSliceEnd(): number {
-  if (currentSliceEndMs === null) {
-    currentSliceEndMs = Date.now() + TIME_SLICE_MS;
-    setTimeout(endSlice, 0);
+/** Shared, so that consecutive short loops do not add up to one long block. Null between slices. */
+let currentSliceEndMs: number | null = null;
+/** Suspended loops resume one per turn, in order, so that their slices do not add up either. */
+const resumeCallbacks: (() => void)[] = [];
+let nextTurnTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** Replaces any pending timer, so that no loop depends on one that a fake clock has discarded. */
+function scheduleNextTurn(): void {
+  clearTimeout(nextTurnTimer);
+  nextTurnTimer = setTimeout(startNextTurn, 0);
+}
+
+function startNextTurn(): void {
+  nextTurnTimer = undefined;
+  currentSliceEndMs = null;
+  resumeCallbacks.shift()?.();
+  if (resumeCallbacks.length > 0) scheduleNextTurn();
+}
+
+/** The first call in a turn starts that turn's slice. A clock set back does not extend it. */
+function getSliceEndMs(): number {
+  const latestEndMs = Date.now() + TIME_SLICE_MS;
+  if (currentSliceEndMs === null || currentSliceEndMs > latestEndMs) {
+    currentSliceEndMs = latestEndMs;
+    scheduleNextTurn();
   }
   return currentSliceEndMs;
 }
 
-function endSlice(): void {
-  currentSliceEndMs = null;
+function waitForNextSlice(): Promise<void> {
+  scheduleNextTurn();
+  return new Promise((resolve) => resumeCallbacks.push(resolve));
 }
 
 /** Lets pending touches and frames run before the caller continues. */
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
-/** Concurrent loops resume one per turn, in order, so that their slices do not add up either. */
-function waitForNextSlice(): Promise<void> {
-  lastQueuedSlice = lastQueuedSlice.then(yieldToEventLoop).then(endSlice);
-  return lastQueuedSlice;
 }
 
 /** Like `items.map(transform)`, but yields every 30 ms and stops once `signal` is aborted. */
@@ -41,13 +54,13 @@ export async function mapInTimeSlices<Item, Result>(
   signal?: AbortSignal,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  let sliceEndMs = getSliceEnd();
+  let sliceEndMs = getSliceEndMs();
   for (const item of items) {
     results.push(transform(item));
     if (Date.now() < sliceEndMs) continue;
     await waitForNextSlice();
     throwIfCancelled(signal);
-    sliceEndMs = getSliceEnd();
+    sliceEndMs = getSliceEndMs();
   }
   return results;
 }
