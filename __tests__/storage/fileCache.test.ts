@@ -36,7 +36,7 @@ it('treats a file purged by the system as a miss', async () => {
   await expect(cache.readText('tile')).resolves.toBeNull();
 });
 
-it('knows its size after a restart', async () => {
+it('restores its total size after a restart', async () => {
   const { cacheFiles } = await createCacheWithEntries(['first', 'second']);
   await jest.runAllTimersAsync();
 

@@ -26,7 +26,7 @@ it('stores concurrent updates in order, with the version', async () => {
   expect(storedValues.get('test')).toBe('{"version":1,"data":[1,2,3]}');
 });
 
-it('keeps the neighbours of a corrupt record', async () => {
+it('keeps the valid records of a list with a corrupt one', async () => {
   const { store } = await loadTestStore('{"version":1,"data":[1,"corrupt",3]}');
 
   expect(store.getState()).toEqual([1, 3]);

@@ -93,7 +93,7 @@ export function createFileCache(files: FileSystem, maxBytes = MAX_CACHE_BYTES): 
     setTimeout(() => Promise.allSettled([runExclusively(saveIndex)]), INDEX_SAVE_DELAY_MS);
   }
 
-  async function evictDownTo(targetBytes: number, retainedKey?: string): Promise<void> {
+  async function evictEntries(targetBytes: number, retainedKey?: string): Promise<void> {
     let deletedCount = 0;
     for (const key of sizesByKey.keys()) {
       if (totalBytes <= targetBytes || key === retainedKey) return;
@@ -110,7 +110,7 @@ export function createFileCache(files: FileSystem, maxBytes = MAX_CACHE_BYTES): 
     if (sizeBytes === null && !sizesByKey.has(key)) return false;
     setIndexEntry(key, sizeBytes);
     scheduleIndexSave();
-    if (totalBytes > maxBytes) await evictDownTo(maxBytes * EVICTION_TARGET_RATIO, key);
+    if (totalBytes > maxBytes) await evictEntries(maxBytes * EVICTION_TARGET_RATIO, key);
     return sizeBytes !== null;
   }
 
@@ -140,7 +140,7 @@ export function createFileCache(files: FileSystem, maxBytes = MAX_CACHE_BYTES): 
 
     clear: () =>
       runExclusively(async () => {
-        await evictDownTo(0);
+        await evictEntries(0);
         await files.deleteDirectory(ROOT_DIRECTORY);
       }),
   };

@@ -19,12 +19,19 @@ export type PersistedStore<State> = ReadableStore<State> & {
    * rejects with a `StorageError` or a `StoreLimitError`. `updater` must be pure: it runs twice.
    */
   update(updater: Updater<State>): Promise<void>;
+  /** True when this launch or an earlier one backed up a value that it could not decode whole. */
+  hasBackup(): Promise<boolean>;
 };
+
+/** `backupNumber` starts at 1. */
+function getBackupKey(key: string, backupNumber: number): string {
+  return `${key}.backup.${backupNumber}`;
+}
 
 /** Copies `text` to the first free backup key, unless a backup already holds it. */
 async function backUpValue(storage: KeyValueStorage, key: string, text: string): Promise<void> {
-  for (let index = 1; ; index++) {
-    const backupKey = `${key}.backup.${index}`;
+  for (let backupNumber = 1; ; backupNumber++) {
+    const backupKey = getBackupKey(key, backupNumber);
     const existingText = await storage.getItem(backupKey);
     if (existingText === text) return;
     if (existingText === null) return storage.setItem(backupKey, text);
@@ -47,7 +54,7 @@ export function createPersistedStore<State>(
     setState(state, true);
   }
 
-  async function loadOnce(): Promise<void> {
+  async function loadStateOnce(): Promise<void> {
     if (isLoaded) return;
     const text = await storage.getItem(format.key);
     if (text !== null) {
@@ -61,7 +68,7 @@ export function createPersistedStore<State>(
 
   async function saveUpdate(updater: Updater<State>): Promise<void> {
     try {
-      await loadOnce();
+      await loadStateOnce();
       const nextState = updater(savedState);
       await storage.setItem(format.key, encodeState(format, nextState));
       savedState = nextState;
@@ -75,7 +82,8 @@ export function createPersistedStore<State>(
 
   return {
     ...readableStore,
-    load: () => queue.add(loadOnce),
+    load: () => queue.add(loadStateOnce),
+    hasBackup: async () => (await storage.getItem(getBackupKey(format.key, 1))) !== null,
     update(updater) {
       setState(updater, true);
       pendingUpdaters.push(updater);

@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
-import { MissingFileError, StorageError } from '../domain/errors';
+import { StorageError } from '../domain/errors';
 import { normalizeText } from '../domain/text';
-import type { Device } from '../platform/device';
+import type { FileSystem } from '../platform/fileSystem';
 import { TEMPORARY_FILE_SUFFIX, writeFileAtomically } from './atomicWrite';
 import type { PersistedStore } from './persistedStore';
 
@@ -11,10 +11,8 @@ const MAX_NAME_PART_LENGTH = 48;
 type NewFile = { nameParts: string[]; extension: string; content: string | Uint8Array };
 
 type RecordFilesOptions<Item> = {
-  platform: Pick<Device, 'documentFiles' | 'keyValueStorage'>;
+  files: FileSystem;
   store: PersistedStore<Item[]>;
-  /** The storage key of `store`. */
-  storeKey: string;
   /** Holds the files of these records, and no others. */
   directory: string;
   getFilePaths: (record: Item) => string[];
@@ -26,11 +24,14 @@ export type RecordFiles = {
    * Writes each file under an unused ASCII name, then calls `storeRecord` with their paths. When a
    * write or `storeRecord` rejects, the new files are removed.
    */
-  saveFiles(newFiles: NewFile[], storeRecord: (paths: string[]) => Promise<void>): Promise<void>;
+  saveFiles<Result>(
+    newFiles: NewFile[],
+    storeRecord: (paths: string[]) => Promise<Result>,
+  ): Promise<Result>;
   /** Removes the record first, so that a failed write keeps both the record and its files. */
   deleteRecord(id: string): Promise<void>;
-  /** Rejects with a `MissingFileError` when the file does not exist. */
-  getExistingUri(path: string): Promise<string>;
+  /** Resolves to null when the file does not exist. */
+  findFileUri(path: string): Promise<string | null>;
   /** Returns the ids of the records that name a file that does not exist. */
   listIdsWithMissingFile(): Promise<string[]>;
   /** Removes temporary files, and files that no record names or may have named. */
@@ -50,13 +51,11 @@ function buildUniquePath(directory: string, file: NewFile, usedPaths: Set<string
 }
 
 export function createRecordFiles<Item extends { id: string }>({
-  platform,
+  files,
   store,
-  storeKey,
   directory,
   getFilePaths,
 }: RecordFilesOptions<Item>): RecordFiles {
-  const files = platform.documentFiles;
   const queue = new PQueue({ concurrency: 1 });
 
   function listRecordedPaths(): string[] {
@@ -89,7 +88,7 @@ export function createRecordFiles<Item extends { id: string }>({
             paths.push(path);
             await writeFileAtomically(files, path, file.content);
           }
-          await storeRecord(paths);
+          return await storeRecord(paths);
         } catch (error) {
           await deleteFiles(paths);
           throw error;
@@ -104,10 +103,7 @@ export function createRecordFiles<Item extends { id: string }>({
         await deleteFiles(getFilePaths(record));
       }),
 
-    async getExistingUri(path) {
-      if ((await files.getSize(path)) === null) throw new MissingFileError(path);
-      return files.getUri(path);
-    },
+    findFileUri: async (path) => ((await files.getSize(path)) === null ? null : files.getUri(path)),
 
     listIdsWithMissingFile: () =>
       queue.add(async () => {
@@ -123,7 +119,7 @@ export function createRecordFiles<Item extends { id: string }>({
         // Rejects when the store cannot be read, where every file would seem to be an orphan.
         await store.load();
         // A backup holds records that could not be decoded, and any file can belong to one.
-        const hasBackup = (await platform.keyValueStorage.getItem(`${storeKey}.backup.1`)) !== null;
+        const hasBackup = await store.hasBackup();
         const recordedPaths = new Set(listRecordedPaths());
         const isOrphan = (path: string): boolean =>
           hasBackup ? path.endsWith(TEMPORARY_FILE_SUFFIX) : !recordedPaths.has(path);

@@ -19,9 +19,8 @@ function isUnfinished({ status }: DocumentRecord): boolean {
 export function createDocumentRepository({ platform, stores }: ServiceContext): DocumentRepository {
   const store = stores.documents;
   const { saveFiles, ...recordFiles } = createRecordFiles({
-    platform,
+    files: platform.documentFiles,
     store,
-    storeKey: 'arpent.documents',
     directory: 'documents',
     getFilePaths: ({ filePath }) => (filePath === null ? [] : [filePath]),
   });

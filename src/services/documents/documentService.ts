@@ -177,13 +177,10 @@ export function createDocumentService(context: ServiceContext): DocumentService 
     },
 
     async getDocumentUri({ id, filePath }) {
-      try {
-        if (filePath === null) throw new MissingFileError(id);
-        return await repository.getExistingUri(filePath);
-      } catch (error) {
-        if (error instanceof MissingFileError) liveStates.setState({ [id]: MISSING_FILE_STATE });
-        throw error;
-      }
+      const uri = filePath === null ? null : await repository.findFileUri(filePath);
+      if (uri) return uri;
+      liveStates.setState({ [id]: MISSING_FILE_STATE });
+      throw new MissingFileError(filePath ?? id);
     },
 
     async recoverInterruptedWork() {

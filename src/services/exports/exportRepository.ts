@@ -19,8 +19,6 @@ type FileContents = {
 export type ExportRepository = Omit<RecordFiles, 'saveFiles'> & {
   /** Writes the files, then the record. */
   saveExport(fields: RecordFields, contents: FileContents): Promise<ExportRecord>;
-  /** Resolves to null when the file does not exist. */
-  findFileUri(path: string): Promise<string | null>;
   /** Resolves to null when the file is missing or damaged. */
   readPreviewTable(record: ExportRecord): Promise<PreviewTable | null>;
 };
@@ -29,44 +27,31 @@ export function createExportRepository({ platform, stores }: ServiceContext): Ex
   const files = platform.documentFiles;
   const store = stores.exports;
   const { saveFiles, ...recordFiles } = createRecordFiles({
-    platform,
+    files,
     store,
-    storeKey: 'arpent.exports',
     directory: 'exports',
     getFilePaths: listExportFilePaths,
   });
 
-  async function findFileUri(path: string): Promise<string | null> {
-    return (await files.getSize(path)) === null ? null : files.getUri(path);
-  }
-
   return {
     ...recordFiles,
-    findFileUri,
 
-    async saveExport(fields, { nameParts, csv, preview, pdf }) {
-      const id = platform.createUuid();
+    saveExport(fields, { nameParts, csv, preview, pdf }) {
       const newFiles = [
         { nameParts, extension: 'csv', content: csv },
         { nameParts, extension: 'jsonl', content: preview },
         ...(pdf ? [{ nameParts, extension: 'pdf', content: pdf }] : []),
       ];
-      let savedPaths: string[] = [];
-
-      function buildRecord([filePath, previewFilePath, pdfFilePath]: string[]): ExportRecord {
-        const paths = { filePath, previewFilePath, pdfFilePath: pdfFilePath ?? null };
-        return exportRecordSchema.parse({ id, ...fields, ...paths });
-      }
-
-      await saveFiles(newFiles, (paths) => {
-        savedPaths = paths;
-        return store.update((records) => [buildRecord(paths), ...records]);
+      return saveFiles(newFiles, async ([filePath, previewFilePath, pdfFilePath = null]) => {
+        const paths = { filePath, previewFilePath, pdfFilePath };
+        const record = exportRecordSchema.parse({ id: platform.createUuid(), ...fields, ...paths });
+        await store.update((records) => [record, ...records]);
+        return record;
       });
-      return buildRecord(savedPaths);
     },
 
     async readPreviewTable({ previewFilePath }) {
-      if ((await findFileUri(previewFilePath)) === null) return null;
+      if ((await recordFiles.findFileUri(previewFilePath)) === null) return null;
       return decodePreviewTable(await files.readText(previewFilePath));
     },
   };

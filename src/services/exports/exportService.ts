@@ -14,7 +14,7 @@ import { produceExport } from './produceExport';
 import { rerunExport } from './rerunExport';
 
 /** Each field is null when its file is missing. */
-export type OpenedExport = { csvUri: string | null; table: PreviewTable | null };
+type OpenedExport = { csvUri: string | null; table: PreviewTable | null };
 
 export type ExportService = {
   /** By export id: true when one of its files is missing. */
