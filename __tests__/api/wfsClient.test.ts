@@ -61,6 +61,31 @@ it('skips and counts malformed features', async () => {
   expect(await wfs.listFeatures(LAYER, 'a=1')).toEqual({ records: [7], skippedCount: 2 });
 });
 
+it.each([
+  [5000, undefined],
+  [5001, 'gid'],
+])(
+  'sorts only a query that can need a second page: maxCount %d',
+  async (maxCount, expectedSortBy) => {
+    const { wfs, requests } = await startClient([buildFeatureCollection([])]);
+
+    await wfs.listFeatures(LAYER, 'a=1', { maxCount });
+
+    expect(requests[0].params.SORTBY).toBe(expectedSortBy);
+  },
+);
+
+it.each([
+  ["BBOX(geom,2,48,2.5,48.5,'EPSG:4326')", 'GET'],
+  ['INTERSECTS(geom,SRID=4326;POINT(2 48.5))', 'POST'],
+])('sends the short filter %s by %s', async (filter, expectedMethod) => {
+  const { wfs, requests } = await startClient([buildFeatureCollection([])]);
+
+  await wfs.listFeatures(LAYER, filter);
+
+  expect(requests).toMatchObject([{ method: expectedMethod, params: { CQL_FILTER: filter } }]);
+});
+
 it('sends a long filter in a POST body', async () => {
   const { wfs, requests } = await startClient([buildFeatureCollection([])]);
   const filter = `a='${'x'.repeat(3000)}'`;
