@@ -33,7 +33,7 @@ it('sends nothing while offline', async () => {
   expect(requests).toEqual([]);
 });
 
-it('names the source that misses its deadline', async () => {
+it('names the source that times out', async () => {
   const { http } = await startClient(() => null, { timeoutMs: 50 });
 
   await expect(http.fetchText(REQUEST)).rejects.toMatchObject({
@@ -92,7 +92,7 @@ it('schedules its retry no earlier than Retry-After', async () => {
   expect(delaysMs.filter((delayMs) => delayMs >= 2000 && delayMs <= 2400)).toHaveLength(1);
 });
 
-it('gives up at once when Retry-After exceeds the deadline', async () => {
+it('does not retry when Retry-After exceeds the deadline', async () => {
   const { http, requests } = await startClient(() => ({
     status: 429,
     headers: { 'retry-after': '60' },
@@ -114,7 +114,7 @@ it('rejects with a cancellation once its signal is aborted', async () => {
   );
 });
 
-it('keeps to the concurrency limit of the endpoint', async () => {
+it('does not exceed the concurrency limit of the endpoint', async () => {
   const concurrentCounts = [];
   let openCount = 0;
   const { http } = await startClient(async () => {

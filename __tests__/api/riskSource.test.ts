@@ -112,7 +112,7 @@ describe('supplementary routes', () => {
     await expect(sources.risks.fetchClayLevel(ORIGIN)).rejects.toMatchObject({ kind: 'httpError' });
   });
 
-  it('asks for the seismic zone of the city when the arrondissement has none', async () => {
+  it('requests the seismic zone of the city when the arrondissement has none', async () => {
     const { sources } = await startProviderServer(({ params }) => ({
       body: { data: params.code_insee === '69123' ? [{ code_zone: '2' }] : [] },
     }));
@@ -120,7 +120,7 @@ describe('supplementary routes', () => {
     expect(await sources.risks.fetchSeismicZone('69382')).toBe(2);
   });
 
-  it('asks for the radon category of the arrondissement', async () => {
+  it('requests the radon category of the arrondissement', async () => {
     const { sources } = await startProviderServer(({ params }) => ({
       body: { data: params.code_insee === '69382' ? [{ classe_potentiel: '3' }] : [] },
     }));

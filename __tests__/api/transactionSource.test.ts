@@ -75,8 +75,20 @@ describe('transactionSource', () => {
   });
 
   it('lists each section once, under the arrondissement code in Paris', async () => {
-    const parisSheet = { code_insee: '75056', code_arr: '118', com_abs: '000', section: 'BJ' };
-    const suburbSheet = { code_insee: '93070', code_arr: '000', com_abs: '000', section: '0A' };
+    const parisSheet = {
+      code_insee: '75056',
+      code_arr: '118',
+      nom_com: 'Paris',
+      com_abs: '000',
+      section: 'BJ',
+    };
+    const suburbSheet = {
+      code_insee: '93070',
+      code_arr: '000',
+      nom_com: 'Saint-Ouen',
+      com_abs: '000',
+      section: '0A',
+    };
     const { sources } = await startProviderServer(() =>
       buildFeatureCollection(
         [parisSheet, parisSheet, suburbSheet].map((properties) => ({ properties })),
@@ -91,8 +103,8 @@ describe('transactionSource', () => {
     });
 
     expect(sections).toEqual([
-      { inseeCode: '75118', prefix: '000', section: 'BJ' },
-      { inseeCode: '93070', prefix: '000', section: '0A' },
+      { inseeCode: '75118', municipality: 'Paris', prefix: '000', section: 'BJ' },
+      { inseeCode: '93070', municipality: 'Saint-Ouen', prefix: '000', section: '0A' },
     ]);
   });
 });

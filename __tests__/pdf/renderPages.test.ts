@@ -83,15 +83,12 @@ describe('a cell longer than a page', () => {
   });
 });
 
-it('keeps an unbroken run of any Latin character inside the right margin', async () => {
+it('keeps an unbroken run of any Latin character, bold or regular, inside the right margin', async () => {
   const asciiCharacters = Array.from({ length: 94 }, (_, index) => String.fromCharCode(33 + index));
   const characters = [...asciiCharacters, ...'àâçéèêëîïôùûüœÀÇÉÈÎÔŒ’«»€°²·–'];
   const text = characters.map((character) => character.repeat(300)).join(' ');
 
-  const pdf = await printBlocks([
-    { kind: 'paragraph', text },
-    { kind: 'heading', text },
-  ]);
+  const pdf = await printBlocks([{ kind: 'heading', text, caption: text }]);
 
   expect(
     readWordBoxes(pdf)

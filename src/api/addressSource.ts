@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import type { Address, AddressLink } from '../domain/address';
-import { deduplicateRecords, mergeRecordLists, splitIntoBatches } from '../domain/batches';
-import type { RecordList } from '../domain/collections';
+import {
+  deduplicateRecords,
+  mergeRecordLists,
+  splitIntoBatches,
+  type RecordList,
+} from '../domain/collections';
 import type { Bounds } from '../domain/geo';
 import type { ApiClients } from './apiClients';
 import { matchAll, matchBounds, matchOneOf } from './cql';
@@ -79,7 +83,7 @@ const ADDRESS_LINK_LAYER: WfsLayer<AddressLink> = {
 };
 
 export function createAddressSource({ wfs }: ApiClients): AddressSource {
-  async function listByIds<Item>(
+  async function listFeaturesById<Item>(
     layer: WfsLayer<Item>,
     { column, ids, bounds }: { column: string; ids: string[]; bounds: Bounds },
     signal?: AbortSignal,
@@ -101,9 +105,11 @@ export function createAddressSource({ wfs }: ApiClients): AddressSource {
       wfs.listFeatures(ADDRESS_LINK_LAYER, matchBounds('geom', bounds), options),
 
     listAddressesById: async (ids, bounds, signal) =>
-      deduplicateRecords(await listByIds(ADDRESS_LAYER, { column: 'id', ids, bounds }, signal)),
+      deduplicateRecords(
+        await listFeaturesById(ADDRESS_LAYER, { column: 'id', ids, bounds }, signal),
+      ),
 
     listLinksByParcelId: (ids, bounds, signal) =>
-      listByIds(ADDRESS_LINK_LAYER, { column: 'idu', ids, bounds }, signal),
+      listFeaturesById(ADDRESS_LINK_LAYER, { column: 'idu', ids, bounds }, signal),
   };
 }

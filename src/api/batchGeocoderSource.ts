@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import type { Address } from '../domain/address';
-import { splitIntoBatches } from '../domain/batches';
+import { splitIntoBatches } from '../domain/collections';
 import { SourceError } from '../domain/errors';
 import type { LatLon } from '../domain/geo';
 import type { GeocodedAddress } from '../domain/prospecting/rowAddress';
@@ -11,7 +11,7 @@ import type { HttpRequest } from './httpClient';
 export type AddressQuery = { text: string; inseeCode: string };
 
 /** `onProgress` receives the share of the rows done, from 0 to 1. */
-export type BatchOptions = { signal?: AbortSignal; onProgress?: (progress: number) => void };
+type BatchOptions = { signal?: AbortSignal; onProgress?: (progress: number) => void };
 
 /** Each method returns one item per input, in the same order; null where nothing matches. */
 export type BatchGeocoderSource = {

@@ -3,7 +3,7 @@ import type { Building } from '../domain/building';
 import { isInseeCode } from '../domain/inseeCode';
 import type { Parcel } from '../domain/parcel';
 import { parseParcelId } from '../domain/parcelReference';
-import type { CadastralSection } from '../domain/prospecting/permitFilter';
+import type { SectionWithMunicipality } from '../domain/prospecting/permitFilter';
 import { parseMultiPolygon } from './parseGeometry';
 import type { WfsLayer } from './wfsClient';
 
@@ -68,8 +68,11 @@ const sectionPropertiesSchema = z.object({
   section: z.string(),
 });
 
-/** One feature per sheet; a section has one sheet or more. */
-export const SECTION_LAYER: WfsLayer<CadastralSection> = {
+/**
+ * The cadastre has no layer of sections, so this has one feature per sheet of a section. In Paris,
+ * Lyon and Marseille, `inseeCode` is the arrondissement's, as in parcel ids and in DVF.
+ */
+export const SECTION_LAYER: WfsLayer<SectionWithMunicipality> = {
   source: 'cadastre',
   typeName: `${CADASTRE_NAMESPACE}:feuille`,
   propertyNames: Object.keys(sectionPropertiesSchema.shape),

@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { deduplicateRecords, mergeRecordLists } from '../domain/batches';
-import type { RecordList } from '../domain/collections';
+import { deduplicateRecords, mergeRecordLists, type RecordList } from '../domain/collections';
 import { ENERGY_CLASSES, type Diagnostic, type EnergyClassCounts } from '../domain/diagnostic';
 import { ResultLimitError, SourceError } from '../domain/errors';
+import { isOverseasCode, listArrondissementCodes } from '../domain/inseeCode';
 import { resolveDateRange } from '../domain/prospecting/dateRange';
 import type { DiagnosticFilters } from '../domain/prospecting/filters';
-import { isOverseasCode, listArrondissementCodes } from '../domain/prospecting/municipalityCodes';
 import { NEARBY_RADIUS_M, type SpatialExtent } from '../domain/prospecting/searchExtent';
 import type { ApiClients } from './apiClients';
 import type { HttpRequest } from './httpClient';

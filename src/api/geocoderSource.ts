@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { AddressSuggestion } from '../domain/address';
+import { ADDRESS_KINDS, type AddressSuggestion } from '../domain/address';
 import type { ApiClients } from './apiClients';
 import { parseRecords } from './parseReply';
 
@@ -18,7 +18,7 @@ const featureSchema = z.object({
   geometry: z.object({ coordinates: z.tuple([z.number(), z.number()]) }),
   properties: z.object({
     id: z.string(),
-    type: z.enum(['housenumber', 'street', 'locality', 'municipality']),
+    type: z.enum(ADDRESS_KINDS),
     name: z.string(),
     city: z.string(),
     context: z.string().nullish(),

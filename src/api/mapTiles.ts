@@ -7,7 +7,7 @@ import { projectBounds, type TileCoordinate } from '../domain/webMercator';
 import type { ApiClients } from './apiClients';
 import { encodeQuery } from './url';
 
-export type MapImageRequest = {
+type MapImageRequest = {
   baseMap: BaseMap;
   /** The image covers exactly these bounds, in Web Mercator. */
   bounds: Bounds;
@@ -16,7 +16,7 @@ export type MapImageRequest = {
   heightPx: number;
 };
 
-export type TileOptions = { bypassHttpCache?: boolean; signal?: AbortSignal };
+type TileOptions = { bypassHttpCache?: boolean; signal?: AbortSignal };
 
 export type MapTiles = {
   getTileUrlTemplate(layer: TileLayerId): string;

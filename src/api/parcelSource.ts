@@ -1,10 +1,15 @@
-import { deduplicateRecords, mergeRecordLists, splitIntoBatches } from '../domain/batches';
 import type { Building } from '../domain/building';
-import { deduplicateByKey, type RecordList } from '../domain/collections';
+import {
+  deduplicateByKey,
+  deduplicateRecords,
+  mergeRecordLists,
+  splitIntoBatches,
+  type RecordList,
+} from '../domain/collections';
 import type { Bounds } from '../domain/geo';
 import type { Parcel } from '../domain/parcel';
 import { hasAreaRange, type AreaRange } from '../domain/prospecting/filters';
-import type { CadastralSection } from '../domain/prospecting/permitFilter';
+import type { SectionWithMunicipality } from '../domain/prospecting/permitFilter';
 import type { SearchExtent } from '../domain/prospecting/searchExtent';
 import type { ApiClients } from './apiClients';
 import { BUILDING_LAYER, PARCEL_LAYER, SECTION_LAYER, SHEET_EDITION_LAYER } from './cadastreLayers';
@@ -51,7 +56,7 @@ export type ParcelSource = {
   /** Returns null when the service does not report totals. */
   countParcels(extent: SearchExtent, areaRange: AreaRange): Promise<ParcelCounts | null>;
   /** A section can be listed more than once. */
-  listSections(bounds: Bounds, signal?: AbortSignal): Promise<RecordList<CadastralSection>>;
+  listSections(bounds: Bounds, signal?: AbortSignal): Promise<RecordList<SectionWithMunicipality>>;
   listBuildings(bounds: Bounds, options?: ListOptions): Promise<RecordList<Building>>;
   /** Returns the ISO date of the latest plan edition of the parcel's section, if published. */
   fetchEditionDate(parcel: Parcel, signal?: AbortSignal): Promise<string | null>;

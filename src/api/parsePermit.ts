@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { deduplicateByKey } from '../domain/collections';
-import { getCityCode, isInseeCode } from '../domain/inseeCode';
+import { getArrondissementCode, getCityCode, isInseeCode } from '../domain/inseeCode';
 import { buildParcelReference } from '../domain/parcelReference';
 import {
   PERMIT_KINDS,
@@ -11,7 +11,6 @@ import {
   type PremisesUse,
   type ProjectType,
 } from '../domain/permit';
-import { getArrondissementCode } from '../domain/prospecting/municipalityCodes';
 import { splitStreetAddress } from '../domain/prospecting/rowAddress';
 import { CITED_PARCEL_COLUMNS, type PermitFile } from './permitFiles';
 

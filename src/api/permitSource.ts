@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { mergeRecordLists } from '../domain/batches';
-import type { RecordList } from '../domain/collections';
+import { mergeRecordLists, type RecordList } from '../domain/collections';
 import { SourceError } from '../domain/errors';
 import type { Permit } from '../domain/permit';
 import { resolveDateRange } from '../domain/prospecting/dateRange';

@@ -7,7 +7,7 @@ import type { ApiClients } from './apiClients';
 import { matchOneOf, matchPoint } from './cql';
 import { optionalTextSchema } from './parseReply';
 import { describeFileEntry, parseDateSuffix } from './planningFileName';
-import { buildPlanFileUrl, buildPlanPageUrl } from './regulationLink';
+import { buildPlanFileLink, buildPlanPageUrl } from './regulationLink';
 import type { WfsLayer } from './wfsClient';
 
 type MunicipalityLocation = Pick<Municipality, 'inseeCode' | 'center'>;
@@ -81,10 +81,7 @@ export function createPlanningDocumentSource(clients: ApiClients): PlanningDocum
     const entries = await http.fetchJson({ ...GPU_REQUEST, path }, fileListSchema);
     return deduplicateByKey(entries, (entry) => entry.name).map((entry) => ({
       ...describeFileEntry(entry),
-      link: {
-        kind: /\.pdf$/i.test(entry.name) ? 'pdf' : 'web',
-        url: buildPlanFileUrl(baseUrls.urbanPlan, documentId, entry.name),
-      },
+      link: buildPlanFileLink(baseUrls.urbanPlan, documentId, entry.name),
     }));
   }
 

@@ -4,9 +4,14 @@ import { toHttpsUrl } from './url';
 /** `nomfic` is a file name of the plan or a URL. Easements call it `fichier`. */
 type LinkProperties = { urlfic: string | null; nomfic: string | null; gpu_doc_id: string | null };
 
-export function buildPlanFileUrl(baseUrl: string, planId: string, fileName: string): string {
+export function buildPlanFileLink(
+  baseUrl: string,
+  planId: string,
+  fileName: string,
+): RegulationLink {
   const path = `${encodeURIComponent(planId)}/files/${encodeURIComponent(fileName)}`;
-  return `${baseUrl}/api/document/${path}`;
+  const kind = /\.pdf$/i.test(fileName) ? 'pdf' : 'web';
+  return { kind, url: `${baseUrl}/api/document/${path}` };
 }
 
 export function buildPlanPageUrl(baseUrl: string, planId: string): string {
@@ -27,6 +32,5 @@ export function resolveRegulationLink(
 
   const fileName = nomfic?.split('#')[0];
   if (!fileName) return { kind: 'web', url: buildPlanPageUrl(baseUrl, planId) };
-  const kind = /\.pdf$/i.test(fileName) ? 'pdf' : 'web';
-  return { kind, url: buildPlanFileUrl(baseUrl, planId, fileName) };
+  return buildPlanFileLink(baseUrl, planId, fileName);
 }

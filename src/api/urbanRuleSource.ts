@@ -1,3 +1,4 @@
+import { mergeRecordLists } from '../domain/collections';
 import { SourceError } from '../domain/errors';
 import type { MultiPolygon } from '../domain/geo';
 import type { UrbanPlan, UrbanRuleFeature } from '../domain/urbanRule';
@@ -30,17 +31,19 @@ export function createUrbanRuleSource({ wfs, baseUrls }: ApiClients): UrbanRuleS
   const preemptionLayer = createPreemptionLayer(baseUrls.urbanPlan);
 
   /** Rejects when a feature is malformed: a list that lacks one rule would read as complete. */
-  async function listIntersecting<Item>(
+  async function listIntersectingFeatures<Item>(
     layers: WfsLayer<Item>[],
     geometry: MultiPolygon,
     attributeFilters: string[] = [],
   ): Promise<Item[]> {
     const filter = matchAll([matchGeometry('the_geom', geometry), ...attributeFilters]);
     const lists = await Promise.all(layers.map((layer) => wfs.listFeatures(layer, filter)));
-    if (lists.some((list) => list.skippedCount > 0)) {
-      throw new SourceError('invalidResponse', 'urbanPlan');
+    const { records, skippedCount } = mergeRecordLists(lists);
+    if (skippedCount > 0) {
+      const cause = new Error(`skippedCount must be 0, received ${skippedCount}`);
+      throw new SourceError('invalidResponse', 'urbanPlan', cause);
     }
-    return lists.flatMap((list) => list.records);
+    return records;
   }
 
   return {
@@ -50,10 +53,12 @@ export function createUrbanRuleSource({ wfs, baseUrls }: ApiClients): UrbanRuleS
       return records.some((municipality) => municipality.is_rnu);
     },
 
-    listPlans: (geometry) => listIntersecting([planLayer], geometry),
-    listPrescriptions: (geometry) => listIntersecting(prescriptionLayers, geometry),
-    listEasements: (geometry) => listIntersecting(easementLayers, geometry),
+    listPlans: (geometry) => listIntersectingFeatures([planLayer], geometry),
+    listPrescriptions: (geometry) => listIntersectingFeatures(prescriptionLayers, geometry),
+    listEasements: (geometry) => listIntersectingFeatures(easementLayers, geometry),
     listPreemptionAreas: (geometry) =>
-      listIntersecting([preemptionLayer], geometry, [matchOneOf('typeinf', PREEMPTION_TYPE_CODES)]),
+      listIntersectingFeatures([preemptionLayer], geometry, [
+        matchOneOf('typeinf', PREEMPTION_TYPE_CODES),
+      ]),
   };
 }

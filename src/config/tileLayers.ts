@@ -1,3 +1,4 @@
+import { CROP_REGISTER_YEAR } from '../domain/crop';
 import type { TileLayerId, TileProtocol } from '../domain/mapLayers';
 
 export const MAX_MAP_ZOOM = 20;
@@ -69,7 +70,7 @@ export const TILE_LAYERS: Record<TileLayerId, TileLayerConfig> = {
   },
   rpg: {
     protocol: 'xyz',
-    layerNames: ['LANDUSE.AGRICULTURE2025'],
+    layerNames: [`LANDUSE.AGRICULTURE${CROP_REGISTER_YEAR}`],
     format: 'image/png',
     minZoom: 6,
     maxNativeZoom: 16,

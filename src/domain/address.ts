@@ -22,17 +22,19 @@ export type ParcelAddresses =
   | { precision: 'nearby'; address: Address; distanceM: number }
   | { precision: 'municipality' };
 
+export const ADDRESS_KINDS = ['housenumber', 'street', 'locality', 'municipality'] as const;
+
 export type AddressSuggestion = {
   id: string;
   /** Only a `housenumber` identifies a parcel. */
-  kind: 'housenumber' | 'street' | 'locality' | 'municipality';
+  kind: (typeof ADDRESS_KINDS)[number];
   name: string;
   /** The postcode and municipality, or the department for a municipality. */
   context: string;
   point: LatLon;
 };
 
-type StreetAddress = Pick<Address, 'houseNumber' | 'street'>;
+export type StreetAddress = Pick<Address, 'houseNumber' | 'street'>;
 
 export function formatStreetAddress({ houseNumber, street }: StreetAddress): string {
   return `${houseNumber} ${street}`.trim();

@@ -25,7 +25,11 @@ function projectToPaths(geometries: MultiPolygon[], origin: LatLon): Paths64 {
   return paths;
 }
 
-/** Returns the area in m² of `subject` that `clips` cover. Overlapping clips count once. */
+/**
+ * Returns the area in m² of `subject` that `clips` cover. Overlapping clips count once.
+ * `computeIntersectionArea` is faster for two small geometries, and `computeOverlap` for clips much
+ * larger than `subject`.
+ */
 export function computeCoveredArea(subject: MultiPolygon, clips: MultiPolygon[]): number {
   if (clips.length === 0) return 0;
   const origin = getBoundsCenter(getGeometryBounds(subject));

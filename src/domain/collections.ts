@@ -1,6 +1,3 @@
-/** The valid records of a reply, and how many malformed ones were left out. */
-export type RecordList<Item> = { records: Item[]; skippedCount: number };
-
 export function isNonEmpty<Item>(items: Item[]): items is [Item, ...Item[]] {
   return items.length > 0;
 }
@@ -31,6 +28,14 @@ export function deduplicateByKey<Item>(items: Item[], getKey: (item: Item) => st
   return [...itemsByKey.values()];
 }
 
+export function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[][] {
+  const batches: Item[][] = [];
+  for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
+    batches.push(items.slice(startIndex, startIndex + batchSize));
+  }
+  return batches;
+}
+
 /** Returns a copy of `items` without `item` when it is present, and with it otherwise. */
 export function toggleItem<Item>(items: Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
@@ -47,4 +52,25 @@ export function memoize<Key, Result>(compute: (key: Key) => Result): (key: Key) 
     }
     return result;
   };
+}
+
+/** The valid records of a reply, and how many malformed ones were left out. */
+export type RecordList<Item> = { records: Item[]; skippedCount: number };
+
+export const EMPTY_RECORD_LIST: RecordList<never> = { records: [], skippedCount: 0 };
+
+export function deduplicateRecords<Item extends { id: string }>(
+  list: RecordList<Item>,
+): RecordList<Item> {
+  return { ...list, records: deduplicateByKey(list.records, ({ id }) => id) };
+}
+
+export function mergeRecordLists<Item>(lists: RecordList<Item>[]): RecordList<Item> {
+  let records: Item[] = [];
+  let skippedCount = 0;
+  for (const list of lists) {
+    records = records.concat(list.records);
+    skippedCount += list.skippedCount;
+  }
+  return { records, skippedCount };
 }

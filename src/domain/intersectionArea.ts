@@ -51,7 +51,8 @@ function computeRingIntersection(first: Ring, second: Ring): number {
 
 /**
  * Returns the area in m² common to two geometries, by the trapezoid formula and without building
- * its outline. It visits every pair of edges, so it beats Clipper only on small geometries.
+ * its outline. It visits every pair of edges, so it is faster than `computeCoveredArea` only on
+ * small geometries.
  */
 export function computeIntersectionArea(first: MultiPolygon, second: MultiPolygon): number {
   let area = 0;

@@ -4,9 +4,9 @@ import { clipToBounds } from './clipToBounds';
 import type { MultiPolygon } from './geo';
 import { computeGeometryArea } from './geometry';
 
-const MIN_SHARE = 0.01;
+const MAX_SLIVER_SHARE = 0.01;
 /** On a large parcel, less than 1 % can still be a plot of land. */
-const MIN_AREA_M2 = 200;
+const MAX_SLIVER_AREA_M2 = 200;
 const CLIP_MARGIN_M = 1;
 
 /** `share` goes from 0 to 1. `areaM2` is measured on the plan. */
@@ -23,5 +23,5 @@ export function computeOverlap(parcelGeometry: MultiPolygon, geometries: MultiPo
 
 /** Plans are drawn on older cadastre editions, so a neighbour's zone often overlaps slightly. */
 export function isSliver({ share, areaM2 }: Overlap): boolean {
-  return share < MIN_SHARE && areaM2 < MIN_AREA_M2;
+  return share < MAX_SLIVER_SHARE && areaM2 < MAX_SLIVER_AREA_M2;
 }

@@ -21,6 +21,11 @@ export type ParcelZoning =
   | { status: 'nationalRules' }
   | { status: 'nothingPublished' };
 
+/** Largest first; empty for a parcel without a published zone. */
+export function listZoneShares(zoning: ParcelZoning): ZoneShare[] {
+  return 'shares' in zoning ? zoning.shares : [];
+}
+
 /** `polygons` are the features of one zone. */
 function buildZoneShare(
   parcelGeometry: MultiPolygon,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ADDRESS_KINDS } from './address';
 import { latLonSchema } from './geo';
 
 const MAX_RECENT_SEARCH_COUNT = 20;
@@ -17,7 +18,7 @@ export const searchEntrySchema = z.discriminatedUnion('mode', [
   z.object({
     ...commonFields,
     mode: z.literal('address'),
-    addressKind: z.enum(['housenumber', 'street', 'locality', 'municipality']),
+    addressKind: z.enum(ADDRESS_KINDS),
   }),
   z.object({ ...commonFields, mode: z.enum(['coords', 'reference']) }),
 ]);

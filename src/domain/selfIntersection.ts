@@ -21,12 +21,12 @@ function isPointOnEdge(point: LatLon, edge: Edge): boolean {
   return getSide(edge, point) === 0 && dotProduct <= 0;
 }
 
-function doEdgesMeet(first: Edge, second: Edge): boolean {
-  const doEdgesCross =
+function areEdgesIntersecting(first: Edge, second: Edge): boolean {
+  const areEdgesCrossing =
     getSide(first, second.start) * getSide(first, second.end) < 0 &&
     getSide(second, first.start) * getSide(second, first.end) < 0;
   return (
-    doEdgesCross ||
+    areEdgesCrossing ||
     isPointOnEdge(first.start, second) ||
     isPointOnEdge(first.end, second) ||
     isPointOnEdge(second.start, first) ||
@@ -46,6 +46,6 @@ export function isSelfIntersecting(points: LatLon[]): boolean {
   return edges.some((edge, index) => {
     // The last edge is adjacent to the first one.
     const nonAdjacentEdges = edges.slice(index + 2, index === 0 ? -1 : undefined);
-    return nonAdjacentEdges.some((otherEdge) => doEdgesMeet(edge, otherEdge));
+    return nonAdjacentEdges.some((otherEdge) => areEdgesIntersecting(edge, otherEdge));
   });
 }

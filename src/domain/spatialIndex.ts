@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import { splitIntoBatches } from './batches';
+import { splitIntoBatches } from './collections';
 import type { Bounds } from './geo';
 import { mapInTimeSlices } from './scheduling';
 

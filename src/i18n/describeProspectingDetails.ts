@@ -16,7 +16,10 @@ import type { Localization } from './localization';
 /** A field without a value is left out. */
 type Field = [name: keyof Translations['prospecting']['fields'], value: string | null | undefined];
 
-function formatOptional(value: number | null, format: (value: number) => string): string | null {
+function formatOptionalNumber(
+  value: number | null,
+  format: (value: number) => string,
+): string | null {
   return value === null ? null : format(value);
 }
 
@@ -24,7 +27,7 @@ export function describeConsumption(
   { diagnostic }: DiagnosticRow,
   { t, formatQuantity }: Localization,
 ): string | null {
-  return formatOptional(diagnostic.consumptionKwhPerM2, (value) =>
+  return formatOptionalNumber(diagnostic.consumptionKwhPerM2, (value) =>
     formatQuantity(value, t('prospecting.row.consumptionUnit')),
   );
 }
@@ -51,7 +54,7 @@ export function describeRowSummary(row: ProspectingRow, localization: Localizati
       const { buildingType, livingAreaM2 } = row.diagnostic;
       return joinDetails([
         buildingType && t(`prospectingData.buildingTypes.${buildingType}`),
-        formatOptional(livingAreaM2, formatSquareMeters),
+        formatOptionalNumber(livingAreaM2, formatSquareMeters),
         describeConstructionPeriod(row.diagnostic, localization),
       ]);
     }
@@ -100,7 +103,7 @@ function listDiagnosticFields(row: DiagnosticRow, localization: Localization): F
     ['emissionsClass', diagnostic.emissionsClass],
     ['diagnosticDate', formatDate(diagnostic.date)],
     ['buildingType', buildingType && t(`prospectingData.buildingTypes.${buildingType}`)],
-    ['livingArea', formatOptional(diagnostic.livingAreaM2, formatSquareMeters)],
+    ['livingArea', formatOptionalNumber(diagnostic.livingAreaM2, formatSquareMeters)],
     ['constructionPeriod', describeConstructionPeriod(diagnostic, localization)],
     ['diagnosticNumber', diagnostic.id],
   ];
@@ -118,11 +121,11 @@ function listPermitFields({ permit }: PermitRow, localization: Localization): Fi
     ['applicant', applicant?.name],
     ['siren', applicant?.siren],
     ['projectType', projectType && t(`prospectingData.projectTypes.${projectType}`)],
-    ['dwellingCount', formatOptional(permit.dwellingCount, formatNumber)],
-    ['housingArea', formatOptional(permit.housingAreaM2, formatSquareMeters)],
-    ['premisesArea', formatOptional(permit.premisesAreaM2, formatSquareMeters)],
+    ['dwellingCount', formatOptionalNumber(permit.dwellingCount, formatNumber)],
+    ['housingArea', formatOptionalNumber(permit.housingAreaM2, formatSquareMeters)],
+    ['premisesArea', formatOptionalNumber(permit.premisesAreaM2, formatSquareMeters)],
     ['premisesUse', premisesUse && t(`prospectingData.premisesUses.${premisesUse}`)],
-    ['landArea', formatOptional(permit.landAreaM2, formatLandArea)],
+    ['landArea', formatOptionalNumber(permit.landAreaM2, formatLandArea)],
     ['citedParcels', permit.citedParcels.map(formatCitedParcel).join(', ')],
     ['permitNumber', formatPermitNumber(permit)],
   ];

@@ -14,13 +14,17 @@ export function describeShare(share: number, { formatPercent }: Localization): s
   return `<${NO_BREAK_SPACE}${formatPercent(MIN_DISPLAYED_SHARE)}`;
 }
 
+export function describeZoneType({ type }: Zone | Sector, { t }: Localization): string {
+  return t(`zoning.types.${type ?? 'unknown'}`);
+}
+
 /** `detail` is the plan's label, or the zone type when that label only repeats the code. */
-export function describeZone(zone: Zone | Sector, { t }: Localization): TitledText {
+export function describeZone(zone: Zone | Sector, localization: Localization): TitledText {
   const labelWords = normalizeText(zone.label ?? '').replace(/^(zone|secteur) /, '');
   const label = labelWords === normalizeText(zone.code) ? null : zone.label;
   return {
-    title: t(`zoning.${zone.kind}`, { code: zone.code }),
-    detail: label ?? t(`zoning.types.${zone.type ?? 'unknown'}`),
+    title: localization.t(`zoning.${zone.kind}`, { code: zone.code }),
+    detail: label ?? describeZoneType(zone, localization),
   };
 }
 

@@ -14,8 +14,6 @@ const DATE_PATTERNS = {
   numeric: 'dd/MM/yyyy',
   /** 8 janv. 2027 */
   medium: 'd MMM yyyy',
-  /** 8 janvier 2027 */
-  long: 'd MMMM yyyy',
   /** 09:41 */
   time: 'HH:mm',
 };
@@ -70,7 +68,7 @@ export function createFormatter({ language, lengthUnit, areaUnit }: FormatterOpt
     return formatQuantity(valueSI / siValue, symbol, MEASUREMENT_DECIMAL_COUNT);
   }
 
-  function formatRounded(valueSI: number, unit: LengthUnit | AreaUnit): string {
+  function formatRoundedQuantity(valueSI: number, unit: LengthUnit | AreaUnit): string {
     const { siValue, symbol } = UNITS[unit];
     const value = valueSI / siValue;
     const needsDecimals = siValue > 1 || (value > 0 && value < 1);
@@ -92,10 +90,16 @@ export function createFormatter({ language, lengthUnit, areaUnit }: FormatterOpt
     formatShapeValue: ({ kind, valueSI }) =>
       formatMeasurement(valueSI, kind === 'polygon' ? areaUnit : lengthUnit),
     formatLandArea: (areaM2) =>
-      formatRounded(areaM2, areaUnit === 'ha' && areaM2 < UNITS.a.siValue ? 'm2' : areaUnit),
+      formatRoundedQuantity(
+        areaM2,
+        areaUnit === 'ha' && areaM2 < UNITS.a.siValue ? 'm2' : areaUnit,
+      ),
     formatDistance: (lengthM) =>
-      formatRounded(lengthM, lengthUnit === 'km' && lengthM < UNITS.km.siValue ? 'm' : lengthUnit),
-    formatSquareMeters: (areaM2) => formatRounded(areaM2, 'm2'),
+      formatRoundedQuantity(
+        lengthM,
+        lengthUnit === 'km' && lengthM < UNITS.km.siValue ? 'm' : lengthUnit,
+      ),
+    formatSquareMeters: (areaM2) => formatRoundedQuantity(areaM2, 'm2'),
     formatCadastralArea,
     formatPrice,
     formatPricePerM2: (eurosPerM2) => `${formatPrice(eurosPerM2)}/m²`,

@@ -51,24 +51,29 @@ const BREAK_RULES = [
   { separator: '', splitText: (text: string) => [...text] },
 ];
 
-function breakLine(text: string, style: TextStyleName, limitMm: number, ruleIndex = 0): string[] {
+function breakLine(
+  text: string,
+  style: TextStyleName,
+  maxWidthMm: number,
+  ruleIndex = 0,
+): string[] {
   const rule = BREAK_RULES[ruleIndex];
-  if (!rule || measureText(text, style) <= limitMm) return [text];
+  if (!rule || measureText(text, style) <= maxWidthMm) return [text];
 
-  const pieces = rule
+  const segments = rule
     .splitText(text)
-    .flatMap((piece) => breakLine(piece, style, limitMm, ruleIndex + 1));
+    .flatMap((segment) => breakLine(segment, style, maxWidthMm, ruleIndex + 1));
   const separatorWidthMm = measureText(rule.separator, style);
   const lines: string[] = [];
   let lineWidthMm = Infinity;
-  for (const piece of pieces) {
-    const pieceWidthMm = measureText(piece, style);
-    lineWidthMm += separatorWidthMm + pieceWidthMm;
-    if (lineWidthMm <= limitMm) {
-      lines[lines.length - 1] += rule.separator + piece;
+  for (const segment of segments) {
+    const segmentWidthMm = measureText(segment, style);
+    lineWidthMm += separatorWidthMm + segmentWidthMm;
+    if (lineWidthMm <= maxWidthMm) {
+      lines[lines.length - 1] += rule.separator + segment;
     } else {
-      lines.push(piece);
-      lineWidthMm = pieceWidthMm;
+      lines.push(segment);
+      lineWidthMm = segmentWidthMm;
     }
   }
   return lines;

@@ -20,7 +20,6 @@ const STYLES = {
   figure: { sizeMm: 4.5, lineHeightMm: 5.6, color: colors.text, isBold: true },
   heading: { sizeMm: 4, lineHeightMm: 5.4, color: colors.text, isBold: true },
   field: { sizeMm: 3.6, lineHeightMm: 4.4, color: colors.text, isBold: true },
-  body: { sizeMm: 3.2, lineHeightMm: 4.6, color: colors.text },
   secondary: { sizeMm: 3.2, lineHeightMm: 4.4, color: colors.textSecondary },
   cell: { sizeMm: 3, lineHeightMm: 4, color: colors.text },
   strongCell: { sizeMm: 3, lineHeightMm: 4, color: colors.text, isBold: true },

@@ -1,10 +1,10 @@
 import PQueue from 'p-queue';
 import { PrintError, throwIfCancelled } from '../domain/errors';
+import { hasPdfSignature, PDF_SIGNATURE } from '../domain/pdfSignature';
 import type { PdfRenderer, PrintJob } from '../platform/device';
 
 /** Counted from when a job leaves the queue. A list of 5,000 rows has about 300 pages. */
 const PRINT_TIMEOUT_MS = 120_000;
-const PDF_SIGNATURE = '%PDF';
 
 export type PrintQueue = {
   /** Rejects with a `PrintError`, or with a `CancellationError` once `signal` is aborted. */
@@ -19,7 +19,7 @@ export function createPrintQueue(pdfRenderer: PdfRenderer): PrintQueue {
     throwIfCancelled(signal);
     const bytes = await pdfRenderer.renderPdf(job);
     throwIfCancelled(signal);
-    if (String.fromCharCode(...bytes.subarray(0, PDF_SIGNATURE.length)) !== PDF_SIGNATURE) {
+    if (!hasPdfSignature(bytes)) {
       throw new Error(`The output of ${bytes.length} bytes does not start with ${PDF_SIGNATURE}`);
     }
     return bytes;

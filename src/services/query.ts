@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
-const QUERY_LIFETIME_MS = 30 * 60 * 1000;
+export const QUERY_LIFETIME_MS = 30 * 60 * 1000;
 
 /**
  * A remote query, defined once: hooks pass it to `useQuery`, services to `fetchQuery`.

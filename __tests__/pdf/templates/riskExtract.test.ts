@@ -58,7 +58,7 @@ it('counts the prevention plans that the service left out', async () => {
   expect(await readExtract()).toContain('Natural risks (PPRN) 2 more plans are not listed');
 });
 
-it('tells a refused zoning from one without a value', async () => {
+it('distinguishes a refused zoning from one without a value', async () => {
   environment.sources.risks.fetchRadonCategory = () =>
     Promise.reject(new SourceError('httpError', 'risks'));
   environment.sources.risks.fetchClayLevel = async () => null;

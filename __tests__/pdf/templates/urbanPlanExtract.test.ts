@@ -87,7 +87,7 @@ it('does not mention the national rules where nothing is published', async () =>
   expect(text).not.toContain('RNU');
 });
 
-it('tells refused easements from empty prescriptions', async () => {
+it('distinguishes refused easements from empty prescriptions', async () => {
   environment.sources.urbanRules.listEasements = () =>
     Promise.reject(new SourceError('httpError', 'urbanPlan'));
 

@@ -114,7 +114,7 @@ describe('retry', () => {
     expect(readHtmlText(device.log.printJobs[0].html).match(/Garage|Terrace/g)).toEqual(['Garage']);
   });
 
-  it('says when the parcel has left the cadastre', async () => {
+  it('fails when the cadastre no longer has the parcel', async () => {
     const { services, fakes } = await startTestServices({ behaviors: { cadastre: 'timeout' } });
     const [id] = await generateDocuments(services);
     fakes.behaviors = { cadastre: 'empty' };

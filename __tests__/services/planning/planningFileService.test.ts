@@ -123,7 +123,7 @@ describe('loadFile', () => {
     expect(listStoredPaths(device)).toEqual([]);
   });
 
-  it('abandons a download that stalls for 20 s, and deletes its partial file', async () => {
+  it('aborts a download that stalls for 20 s, and deletes its partial file', async () => {
     const { services, device } = await startTestServices();
     throttleDownloads(device, 21_000);
 

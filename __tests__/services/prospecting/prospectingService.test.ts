@@ -62,7 +62,7 @@ it('names each step before the result', async () => {
   expect(steps).toEqual(['permits', 'geocoding', 'citedParcels', 'addresses', 'ready']);
 });
 
-it('reuses a result under another sort, after a visit to another dataset', async () => {
+it('reuses a result under another sort, after a search of another dataset', async () => {
   const { prospecting, fakes, getState } = await startProspecting();
   await prospecting.runSearch(PERMIT_QUERY);
   const firstResult = getState(PERMIT_QUERY);

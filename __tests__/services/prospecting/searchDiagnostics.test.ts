@@ -48,6 +48,59 @@ it('marks a street-level position as approximate', async () => {
   expect((await runQuery('diagnostics')).rows[0].position.isApproximate).toBe(true);
 });
 
+describe('a diagnostic without a municipality name', () => {
+  const incompleteLine = buildDiagnosticLine({
+    numero_dpe: 'incomplete',
+    adresse_ban: null,
+    adresse_brut: '3 rue Basse',
+    code_postal_ban: null,
+    nom_commune_ban: null,
+  });
+
+  it('takes the locality of the searched municipality', async () => {
+    const { runQuery } = await startProspectingServer({ diagnostics: [incompleteLine] });
+
+    const { rows } = await runQuery('diagnostics', {}, buildMunicipalityExtent());
+
+    expect(rows[0].address).toMatchObject({
+      street: 'rue Basse',
+      postcode: '10510',
+      municipality: 'Valmery',
+    });
+  });
+
+  it('takes the locality of another diagnostic of its commune in a map view', async () => {
+    const { runQuery } = await startProspectingServer({
+      diagnostics: [incompleteLine, buildDiagnosticLine()],
+    });
+
+    const { rows } = await runQuery('diagnostics', {}, buildViewExtent(1000));
+
+    expect(rows[0].address).toMatchObject({ postcode: '10510', municipality: 'Valmery' });
+  });
+
+  it('has no postcode when its commune has several', async () => {
+    const otherLines = ['10510', '10511'].map((postcode) =>
+      buildDiagnosticLine({ numero_dpe: postcode, code_postal_ban: postcode }),
+    );
+    const { runQuery } = await startProspectingServer({
+      diagnostics: [incompleteLine, ...otherLines],
+    });
+
+    const { rows } = await runQuery('diagnostics', {}, buildViewExtent(1000));
+
+    expect(rows[0].address).toMatchObject({ postcode: '', municipality: 'Valmery' });
+  });
+
+  it('shows its INSEE code when no record names its commune', async () => {
+    const { runQuery } = await startProspectingServer({ diagnostics: [incompleteLine] });
+
+    const { rows } = await runQuery('diagnostics', {}, buildViewExtent(1000));
+
+    expect(rows[0].address).toMatchObject({ postcode: '', municipality: '10220' });
+  });
+});
+
 it('selects the diagnostics of an overseas view by their geocoded address', async () => {
   const origin = { lat: -20.88, lon: 55.45 };
   const [insidePoint, outsidePoint] = [100, 5000].map((offsetM) =>

@@ -22,7 +22,7 @@ function buildSurface(properties: object, x: number, width: number) {
 }
 
 /** Returns a route that reports `matchCount` features. */
-function reportTotal(matchCount: number) {
+function createCountRoute(matchCount: number) {
   return () => buildFeatureCollection([], matchCount);
 }
 
@@ -40,7 +40,7 @@ it.each([
   [{ maxBuiltRatio: 0 }, 20_001, 'candidates'],
 ])('refuses %j on a count of %d, before any download', async (filters, matchCount, limit) => {
   const { runQuery, requests } = await startProspectingServer({
-    parcelle: reportTotal(matchCount),
+    parcelle: createCountRoute(matchCount),
   });
 
   expect(await runQuery('parcels', filters)).toEqual({ status: 'overLimit', limit, matchCount });
@@ -110,7 +110,10 @@ it('filters on the footprint clipped to each parcel', async () => {
 });
 
 it('refuses a footprint filter over more than 60,000 buildings', async () => {
-  const { runQuery } = await startProspectingServer({ parcelle, batiment: reportTotal(60_001) });
+  const { runQuery } = await startProspectingServer({
+    parcelle,
+    batiment: createCountRoute(60_001),
+  });
 
   expect(await runQuery('parcels', { maxBuiltRatio: 0 })).toEqual({
     status: 'overLimit',
@@ -120,7 +123,10 @@ it('refuses a footprint filter over more than 60,000 buildings', async () => {
 });
 
 it('leaves footprints unknown over more than 60,000 buildings when no filter needs them', async () => {
-  const { runQuery } = await startProspectingServer({ parcelle, batiment: reportTotal(60_001) });
+  const { runQuery } = await startProspectingServer({
+    parcelle,
+    batiment: createCountRoute(60_001),
+  });
 
   expect((await runQuery('parcels')).rows).toMatchObject([
     { footprint: null },
@@ -211,7 +217,7 @@ it.each(['zone_urba', 'batiment', 'ban'])(
 it.each([
   [{}, 2],
   [{ zoneTypes: ['U'] }, null],
-])('announces the row count of %j only when it is exact', async (filters, expectedCount) => {
+])('returns the row count of %j only when it is exact', async (filters, expectedCount) => {
   const { context } = await startProspectingServer({ parcelle });
   const query = getRowCountQuery(context, 'parcels', buildMunicipalityExtent(), filters);
 

@@ -1,7 +1,7 @@
-import type { Locality } from './rowAddress';
+import type { PostalLocality } from './rowAddress';
 import type { SearchExtent } from './searchExtent';
 
-type LocalityResolver = (inseeCode: string, fallbackName: string) => Locality;
+type LocalityResolver = (inseeCode: string, fallbackName: string) => PostalLocality;
 
 /**
  * Completes the rows that have no address of their own, from `extent` and `knownLocalities`.
@@ -9,11 +9,11 @@ type LocalityResolver = (inseeCode: string, fallbackName: string) => Locality;
  */
 export function createLocalityResolver(
   extent: SearchExtent,
-  knownLocalities: Locality[],
+  knownLocalities: PostalLocality[],
 ): LocalityResolver {
-  const localitiesByCode = new Map<string, Locality>();
+  const localitiesByCode = new Map<string, PostalLocality>();
 
-  function addLocality({ inseeCode, municipality, postcode }: Locality): void {
+  function addLocality({ inseeCode, municipality, postcode }: PostalLocality): void {
     const existing = localitiesByCode.get(inseeCode);
     if (!existing) localitiesByCode.set(inseeCode, { inseeCode, municipality, postcode });
     else if (existing.postcode !== postcode) existing.postcode = '';

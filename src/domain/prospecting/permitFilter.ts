@@ -1,11 +1,11 @@
 import { getCityCode } from '../inseeCode';
-import type { ParcelReference } from '../parcelReference';
 import type { Permit } from '../permit';
+import type { CadastralSection } from '../transaction';
 import { isDateInBounds, resolveDateRange } from './dateRange';
 import type { PermitFilters } from './filters';
 
 /** `municipality` is the city's name, also in an arrondissement. */
-export type CadastralSection = Omit<ParcelReference, 'number'> & { municipality: string };
+export type SectionWithMunicipality = CadastralSection & { municipality: string };
 
 export function filterPermits(permits: Permit[], filters: PermitFilters): Permit[] {
   const { permitKinds, permitStatuses, projectType, minDwellingCount = 0 } = filters;
@@ -21,7 +21,10 @@ export function filterPermits(permits: Permit[], filters: PermitFilters): Permit
 }
 
 /** Drops the permits that are outside `sections` for certain, which saves positioning them. */
-export function filterPermitsBySection(permits: Permit[], sections: CadastralSection[]): Permit[] {
+export function filterPermitsBySection(
+  permits: Permit[],
+  sections: SectionWithMunicipality[],
+): Permit[] {
   const sectionsByCode = new Map<string, Set<string>>();
   for (const { inseeCode, section } of sections) {
     // A permit of an unknown arrondissement has the city's code.

@@ -9,7 +9,7 @@ import type { CitedParcel, Permit } from '../permit';
 import {
   buildRowAddress,
   type GeocodedAddress,
-  type Locality,
+  type PostalLocality,
   type RowAddress,
 } from './rowAddress';
 import type { RowPosition } from './rows';
@@ -17,8 +17,8 @@ import { getExtentBounds, type SearchExtent } from './searchExtent';
 
 /** Farther from the declared address, a parcel only shares its number with the cited one. */
 const MAX_PARCEL_DISTANCE_M = 500;
-/** From this score, the geocoder's spelling replaces the declared street, which is often truncated. */
-const MIN_STREET_REPAIR_SCORE = 0.65;
+/** From this score, a geocoder match is taken to be on the declared street. */
+const MIN_RELIABLE_SCORE = 0.65;
 
 export type PermitSite = {
   permit: Permit;
@@ -62,7 +62,7 @@ function getPosition(
 }
 
 /** Drops the permits whose address is far outside `extent`, so that their parcels are not requested. */
-export function selectPermitsNear(
+export function filterPermitsByAddress(
   extent: SearchExtent,
   permits: Permit[],
   findMatch: (permit: Permit) => GeocodedAddress | null,
@@ -72,7 +72,7 @@ export function selectPermitsNear(
   return permits.filter((permit) => {
     const match = findMatch(permit);
     // The point of a whole street, or of a weak match, can be far from the site.
-    const isReliable = match && match.houseNumber !== '' && match.score >= MIN_STREET_REPAIR_SCORE;
+    const isReliable = match && match.houseNumber !== '' && match.score >= MIN_RELIABLE_SCORE;
     return !isReliable || isPointInBounds(match.point, bounds);
   });
 }
@@ -106,12 +106,13 @@ export function createSiteLocator(
 /** The house number is always the declared one: the geocoder can match a neighbour's. */
 export function getDeclaredAddress(
   { permit, geocodedAddress }: PermitSite,
-  locality: Locality,
+  locality: PostalLocality,
 ): RowAddress {
   // Applicants sometimes declare the INSEE code as the postcode.
   const declaredPostcode = permit.postcode === permit.inseeCode ? '' : permit.postcode;
+  // The geocoder's spelling replaces the declared street, which is often truncated.
   const match =
-    geocodedAddress && geocodedAddress.score >= MIN_STREET_REPAIR_SCORE ? geocodedAddress : null;
+    geocodedAddress && geocodedAddress.score >= MIN_RELIABLE_SCORE ? geocodedAddress : null;
   return buildRowAddress(
     { houseNumber: permit.houseNumber, street: match?.street ?? permit.street },
     { ...locality, postcode: match?.postcode || declaredPostcode || locality.postcode },

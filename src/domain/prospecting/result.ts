@@ -24,7 +24,7 @@ const STEPS: Record<Dataset, SearchStep[]> = {
 export type SearchProgress = { step: SearchStep; progress: number };
 
 /** The records that a list leaves out, by cause. */
-export type OmittedCounts = {
+type OmittedCounts = {
   /** Malformed records in the replies. */
   skipped: number;
   /** Diagnostics replaced by a newer one. */

@@ -1,16 +1,14 @@
-import type { Address, ParcelAddresses } from '../address';
+import type { Address, ParcelAddresses, StreetAddress } from '../address';
 
 /** `postcode` is empty when unknown. */
-export type Locality = Pick<Address, 'postcode' | 'municipality' | 'inseeCode'>;
-
-type StreetAddress = Pick<Address, 'houseNumber' | 'street'>;
+export type PostalLocality = Pick<Address, 'postcode' | 'municipality' | 'inseeCode'>;
 
 /**
  * A `nearby` address is a neighbour's, `distanceM` from the parcel's boundary. With `municipality`,
  * `houseNumber` and `street` are empty.
  */
 export type RowAddress = StreetAddress &
-  Locality &
+  PostalLocality &
   ({ precision: 'exact' | 'street' | 'municipality' } | { precision: 'nearby'; distanceM: number });
 
 /** A geocoder match. `score` goes from 0 to 1, and `houseNumber` is empty for a street. */
@@ -29,7 +27,7 @@ export function splitStreetAddress(text: string): StreetAddress {
 /** The precision follows from which of `houseNumber` and `street` are known. */
 export function buildRowAddress(
   { houseNumber, street }: StreetAddress,
-  { postcode, municipality, inseeCode }: Locality,
+  { postcode, municipality, inseeCode }: PostalLocality,
 ): RowAddress {
   if (street === '') {
     return {
@@ -46,7 +44,7 @@ export function buildRowAddress(
 }
 
 /** `locality` is the parcel's own: a neighbour's address can be across the commune boundary. */
-export function toRowAddress(addresses: ParcelAddresses, locality: Locality): RowAddress {
+export function toRowAddress(addresses: ParcelAddresses, locality: PostalLocality): RowAddress {
   if (addresses.precision === 'municipality') {
     return buildRowAddress({ houseNumber: '', street: '' }, locality);
   }

@@ -42,7 +42,7 @@ export type DiagnosticRow = BaseRow & { dataset: 'diagnostics'; diagnostic: Diag
 export type PermitRow = BaseRow & { dataset: 'permits'; permit: Permit };
 export type ProspectingRow = ParcelRow | DiagnosticRow | PermitRow;
 
-/** A parcel on its way through the filters that run on the device. */
+/** The input and output of each stage of the parcel pipeline that runs on the device. */
 export type ParcelCandidate = LocatedParcel & Pick<ParcelRow, 'area' | 'zone' | 'footprint'>;
 
 function buildStreetSortKey(address: RowAddress): string {

@@ -6,7 +6,7 @@ import { BLOCK_GAP_MM, type Fragment } from '../pagination';
 import { layOutCards, type KeyFigure } from './cards';
 import { layOutLegend, type LegendItem } from './legend';
 import { layOutDetails, layOutTable, type Detail, type Table } from './table';
-import { layOutHeading, layOutNote, layOutParagraph } from './textBlocks';
+import { layOutHeading, layOutNote } from './textBlocks';
 
 /** What a template lists, from top to bottom. Every string is plain text. */
 export type Block =
@@ -14,7 +14,6 @@ export type Block =
   | ({ kind: 'map' } & MapFigure)
   | { kind: 'legend'; items: LegendItem[] }
   | { kind: 'heading'; text: string; caption?: string }
-  | { kind: 'paragraph'; text: string }
   /** A tinted remark. The default tone suits "No data available". */
   | { kind: 'note'; text: string; tone?: Tone }
   | { kind: 'details'; items: Detail[] }
@@ -37,8 +36,6 @@ export async function layOutBlock(
       return layOutLegend(block.items, widthMm);
     case 'heading':
       return layOutHeading(block.text, widthMm, block.caption);
-    case 'paragraph':
-      return layOutParagraph(block.text, widthMm);
     case 'note':
       return layOutNote(block.text, block.tone ?? 'neutral', widthMm);
     case 'details':

@@ -18,11 +18,13 @@ function listCardTexts({ label, value, detail = '', tone }: KeyFigure): StyledTe
   ];
 }
 
-/** Shares spare width equally. When width is short, only the widest cards shrink. */
+/** Divides a surplus of `totalMm` equally. With a deficit, only the widest cards shrink. */
 function distributeWidth(naturalWidths: number[], totalMm: number): number[] {
-  let spareMm = totalMm;
-  for (const widthMm of naturalWidths) spareMm -= widthMm;
-  if (spareMm >= 0) return naturalWidths.map((natural) => natural + spareMm / naturalWidths.length);
+  let surplusMm = totalMm;
+  for (const widthMm of naturalWidths) surplusMm -= widthMm;
+  if (surplusMm >= 0) {
+    return naturalWidths.map((natural) => natural + surplusMm / naturalWidths.length);
+  }
 
   const ascendingWidths = [...naturalWidths].sort((first, second) => first - second);
   let remainingMm = totalMm;
@@ -43,7 +45,7 @@ function splitDetailWords({ text, style }: StyledText): StyledText[] {
   return (style === 'secondary' ? text.split(' ') : [text]).map((part) => ({ text: part, style }));
 }
 
-/** When width is short, details wrap before labels and values do, so that values stay aligned. */
+/** In a narrow `totalMm`, details wrap before labels and values, so that values stay aligned. */
 function chooseCardWidths(cardTexts: StyledText[][], totalMm: number): number[] {
   const widths = distributeWidth(cardTexts.map(measureCard), totalMm);
   const minWidths = cardTexts.map((texts) => measureCard(texts.flatMap(splitDetailWords)));

@@ -7,7 +7,7 @@ import { TEXT_STYLES } from '../textStyles';
 
 /** Text of up to this many lines stays on one page. */
 const MAX_UNSPLIT_LINE_COUNT = 8;
-const TEXT_GAP_MM = 2.5;
+const NOTE_GAP_MM = 2.5;
 const NOTE_PADDING_MM = { x: 3.4, y: 1.8 };
 
 /** The lines from `startIndex` up to `endIndex`, whose first one starts at `textTop`. */
@@ -32,7 +32,7 @@ export function splitLineRanges(
 
 function layOutText(
   text: string,
-  style: 'heading' | 'caption' | 'body',
+  style: 'heading' | 'caption',
   widthMm: number,
   gapBeforeMm: number,
 ): Fragment[] {
@@ -55,10 +55,6 @@ export function layOutHeading(text: string, widthMm: number, caption?: string): 
   }));
 }
 
-export function layOutParagraph(text: string, widthMm: number): Fragment[] {
-  return layOutText(text, 'body', widthMm, TEXT_GAP_MM);
-}
-
 export function layOutNote(text: string, tone: Tone, widthMm: number): Fragment[] {
   const { x, y: paddingMm } = NOTE_PADDING_MM;
   const lines = wrapText(text, 'cell', widthMm - 2 * x);
@@ -71,6 +67,6 @@ export function layOutNote(text: string, tone: Tone, widthMm: number): Fragment[
       </g>
       ${renderLines(lines.slice(startIndex, endIndex), 'cell', { x, y: textTop })}`,
     heightMm,
-    gapBeforeMm: startIndex === 0 ? TEXT_GAP_MM : 0,
+    gapBeforeMm: startIndex === 0 ? NOTE_GAP_MM : 0,
   }));
 }

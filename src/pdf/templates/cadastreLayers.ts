@@ -8,8 +8,8 @@ import type { Block } from '../blocks/block';
 import type { LegendItem } from '../blocks/legend';
 import type { MapFeature } from '../map/mapFeatures';
 import type { PathStyle } from '../map/paths';
+import { buildNotes } from './noteBlocks';
 import type { DocumentSubject } from './parcelDocument';
-import { buildNotes } from './sectionBlocks';
 
 /** The parcels or the buildings of a frame. `hidden` follows the user's settings. */
 export type PlanLayer<Item> =

@@ -2,6 +2,7 @@ import { computeGeometryArea } from '../../domain/geometry';
 import { getDepartmentCode } from '../../domain/inseeCode';
 import { formatFullReference } from '../../domain/parcelReference';
 import type { KeyFigure } from '../blocks/cards';
+import { MISSING_VALUE } from './missingValue';
 import type { DocumentSubject } from './parcelDocument';
 
 export function buildReferenceCard({ parcel, localization: { t } }: DocumentSubject): KeyFigure {
@@ -26,7 +27,7 @@ export function buildRegisteredAreaCard({ parcel, localization }: DocumentSubjec
   const { t, areaUnit, formatSquareMeters, formatLandArea, formatCadastralArea } = localization;
   const label = t('parcel.registeredArea');
   const areaM2 = parcel.registeredAreaM2;
-  if (areaM2 === null) return { label, value: '—', detail: t('pdf.cards.notPublished') };
+  if (areaM2 === null) return { label, value: MISSING_VALUE, detail: t('pdf.cards.notPublished') };
   return {
     label,
     value: formatSquareMeters(areaM2),

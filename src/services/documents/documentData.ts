@@ -5,9 +5,9 @@ import type { Verifiable } from '../../domain/verifiable';
 import type { FramedImage } from '../../pdf/map/mapFigure';
 import type { MapFrame } from '../../pdf/map/mapFrame';
 import type { DocumentSubject } from '../../pdf/templates/parcelDocument';
+import { fetchSupplementary } from '../fetchSupplementary';
 import { getCurrentAddressesQuery } from '../parcels/parcelQueries';
 import type { Query } from '../query';
-import { fetchSupplementary } from '../reports/fetchSupplementary';
 import type { ServiceContext } from '../serviceContext';
 
 /** The labels of the plan have a fixed size in pixels, so a denser image makes them unreadable. */

@@ -1,7 +1,7 @@
 import { chooseFrame } from '../../pdf/map/chooseFrame';
 import { buildMatrixStatement, MATRIX_FRAME } from '../../pdf/templates/matrix/matrixStatement';
 import type { DocumentBody } from '../../pdf/templates/parcelDocument';
-import { settleSupplementary } from '../reports/fetchSupplementary';
+import { settleSupplementary } from '../fetchSupplementary';
 import { loadMatrixReport } from '../reports/matrixQueries';
 import type { ServiceContext } from '../serviceContext';
 import { loadAddresses, loadFramedImage, type DocumentJob } from './documentData';

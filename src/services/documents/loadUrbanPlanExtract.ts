@@ -1,3 +1,4 @@
+import { listZoneShares } from '../../domain/parcelZoning';
 import { chooseFrame } from '../../pdf/map/chooseFrame';
 import type { DocumentBody } from '../../pdf/templates/parcelDocument';
 import {
@@ -5,7 +6,7 @@ import {
   URBAN_PLAN_FRAME,
 } from '../../pdf/templates/urbanPlan/urbanPlanExtract';
 import { clipZonesToFrame } from '../../pdf/templates/urbanPlan/zoneFigure';
-import { fetchSupplementary } from '../reports/fetchSupplementary';
+import { fetchSupplementary } from '../fetchSupplementary';
 import { getZonesInBoundsQuery, loadUrbanPlanReport } from '../reports/urbanPlanQueries';
 import type { ServiceContext } from '../serviceContext';
 import { loadFramedImage, type DocumentJob } from './documentData';
@@ -21,7 +22,7 @@ export async function loadUrbanPlanExtract(
     fetchSupplementary(context, getZonesInBoundsQuery(context, frame.bounds)),
   ]);
   const hasNeighborZones = frameZones.status === 'verified';
-  const parcelZones = 'shares' in report.zoning ? report.zoning.shares.map(({ zone }) => zone) : [];
+  const parcelZones = listZoneShares(report.zoning).map(({ zone }) => zone);
   const zones = hasNeighborZones ? frameZones.value : { records: parcelZones, skippedCount: 0 };
   const visibleZones = { ...zones, records: await clipZonesToFrame(zones.records, frame) };
   return buildUrbanPlanExtract(job, { map, report, visibleZones, hasNeighborZones });

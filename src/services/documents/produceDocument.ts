@@ -8,7 +8,7 @@ import { getLocalization, type ServiceContext } from '../serviceContext';
 import type { DocumentRepository } from './documentRepository';
 import { loadCurrentDocument } from './loadCurrentDocument';
 
-type Production = {
+type ProduceDocumentOptions = {
   record: DocumentRecord;
   /** Absent on a retry. */
   parcel?: Parcel;
@@ -26,7 +26,7 @@ function listShapes({ stores }: ServiceContext, shapeIds: string[]): Shape[] {
 export async function produceDocument(
   context: ServiceContext,
   repository: DocumentRepository,
-  { record, parcel: selectedParcel, signal, onStep }: Production,
+  { record, parcel: selectedParcel, signal, onStep }: ProduceDocumentOptions,
 ): Promise<DocumentFailure | null> {
   const { id, type, parcelId, baseMap, scale, shapeIds } = record;
   const localization = getLocalization(context);

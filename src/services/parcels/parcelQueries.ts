@@ -4,10 +4,10 @@ import { expandBounds, getGeometryBounds } from '../../domain/bounds';
 import type { Parcel } from '../../domain/parcel';
 import type { ParcelReference } from '../../domain/parcelReference';
 import { getTileBounds, type TileCoordinate } from '../../domain/webMercator';
+import { createCachedQuery } from '../cachedQuery';
+import { settleSupplementary } from '../fetchSupplementary';
 import type { Query } from '../query';
-import { settleSupplementary } from '../reports/fetchSupplementary';
 import type { ServiceContext } from '../serviceContext';
-import { createCachedQuery } from './cachedQuery';
 
 /** Parcels load by cells of this tile grid, about 400 m wide, so no request names an exact point. */
 export const PARCEL_CELL_ZOOM = 16;

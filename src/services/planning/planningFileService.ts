@@ -1,12 +1,12 @@
 import { REQUEST_TIMEOUT_MS } from '../../config/providers';
 import { SourceError, StorageError, throwIfCancelled } from '../../domain/errors';
+import { hasPdfSignature, PDF_SIGNATURE } from '../../domain/pdfSignature';
 import type { DownloadOptions, DownloadProgress } from '../../platform/fileSystem';
 import { MAX_CACHE_BYTES } from '../../storage/fileCache';
 import type { ServiceContext } from '../serviceContext';
 import { getPlanningCacheKey } from './planningCacheKey';
 
 const DOWNLOAD_DIRECTORY = 'planning-downloads';
-const PDF_SIGNATURE = '%PDF';
 
 /** `tooLarge` is a file that exceeds the size limit of the whole cache. */
 export type PlanningFileResult =
@@ -61,8 +61,7 @@ export function createPlanningFileService(context: ServiceContext): PlanningFile
   }
 
   async function isPdfFile(path: string): Promise<boolean> {
-    const header = await cacheFiles.readHeader(path, PDF_SIGNATURE.length);
-    return String.fromCharCode(...header) === PDF_SIGNATURE;
+    return hasPdfSignature(await cacheFiles.readHeader(path, PDF_SIGNATURE.length));
   }
 
   return {

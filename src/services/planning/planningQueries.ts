@@ -1,6 +1,6 @@
 import type { Municipality } from '../../domain/municipality';
 import type { MunicipalityPlanning } from '../../domain/planningDocument';
-import { createCachedQuery } from '../parcels/cachedQuery';
+import { createCachedQuery } from '../cachedQuery';
 import type { Query } from '../query';
 import type { ServiceContext } from '../serviceContext';
 

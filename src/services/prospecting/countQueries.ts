@@ -7,11 +7,11 @@ import {
 import type { Dataset } from '../../domain/prospecting/query';
 import { isExtentTooLarge, type SearchExtent } from '../../domain/prospecting/searchExtent';
 import type { Query } from '../query';
+import { getDiagnosticArea, getDiagnosticCountsQuery, isOverseasExtent } from './diagnosticCounts';
 import { fetchParcelCountRange, getExactCount } from './parcelCounts';
 import type { QueryContext } from './searchContext';
-import { getDiagnosticArea, getDiagnosticCountsQuery, isOverseas } from './searchDiagnostics';
 
-function isRunnable(extent: SearchExtent, filters: ProspectingFilters): boolean {
+function isQueryValid(extent: SearchExtent, filters: ProspectingFilters): boolean {
   return !isExtentTooLarge(extent) && findReversedRanges(filters).length === 0;
 }
 
@@ -25,8 +25,8 @@ export function getEnergyClassCountsQuery(
   return {
     queryKey: ['energyClassCounts', extent, filters],
     async queryFn() {
-      if (!isRunnable(extent, filters)) return null;
-      if (extent.kind !== 'municipality' && isOverseas(extent)) return null;
+      if (!isQueryValid(extent, filters)) return null;
+      if (extent.kind !== 'municipality' && isOverseasExtent(extent)) return null;
       return context.queryClient.fetchQuery(
         getDiagnosticCountsQuery(context, getDiagnosticArea(extent), filters),
       );
@@ -48,7 +48,7 @@ export function getRowCountQuery(
   return {
     queryKey: ['prospectingRowCount', dataset, extent, filters],
     async queryFn() {
-      if (dataset === 'permits' || !isRunnable(extent, filters)) return null;
+      if (dataset === 'permits' || !isQueryValid(extent, filters)) return null;
       if (dataset === 'parcels') {
         return getExactCount(await fetchParcelCountRange(context, extent, filters));
       }

@@ -4,9 +4,8 @@ import {
   NEARBY_ADDRESS_RADIUS_M,
   type AddressMatcher,
 } from '../../domain/addressMatcher';
-import { deduplicateRecords, EMPTY_RECORD_LIST } from '../../domain/batches';
 import { expandBounds } from '../../domain/bounds';
-import type { RecordList } from '../../domain/collections';
+import { deduplicateRecords, EMPTY_RECORD_LIST, type RecordList } from '../../domain/collections';
 import { ResultLimitError } from '../../domain/errors';
 import type { Bounds } from '../../domain/geo';
 import type { LocatedParcel } from '../../domain/parcel';
@@ -14,7 +13,7 @@ import { MAX_COUNTS } from '../../domain/prospecting/limits';
 import { getParcelsBounds } from '../../domain/prospecting/parcelCandidates';
 import { yieldToEventLoop } from '../../domain/scheduling';
 import type { Verifiable } from '../../domain/verifiable';
-import { settleSupplementary } from '../reports/fetchSupplementary';
+import { settleSupplementary } from '../fetchSupplementary';
 import type { SearchContext } from './searchContext';
 
 type LoadedMatcher = {

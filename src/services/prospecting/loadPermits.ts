@@ -1,5 +1,4 @@
-import { EMPTY_RECORD_LIST } from '../../domain/batches';
-import type { RecordList } from '../../domain/collections';
+import { EMPTY_RECORD_LIST, type RecordList } from '../../domain/collections';
 import { getCityCode } from '../../domain/inseeCode';
 import type { Municipality } from '../../domain/municipality';
 import { DEFAULT_PREFIX } from '../../domain/parcelReference';
@@ -42,7 +41,7 @@ async function loadMatchingPermits(
 ): Promise<RecordList<Permit>> {
   if (cityCodes.length === 0) return EMPTY_RECORD_LIST;
   const communeCodes = [...new Set([...cityCodes, ...currentCodes.keys()])];
-  // A count takes as long as the download of one commune, so it pays only for several.
+  // A count takes as long as the download of one commune, so only several are counted.
   if (cityCodes.length > 1) {
     assertWithinLimit(
       'candidates',

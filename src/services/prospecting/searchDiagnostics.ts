@@ -1,17 +1,12 @@
 import type { DiagnosticArea } from '../../api/diagnosticSource';
-import { EMPTY_RECORD_LIST } from '../../domain/batches';
-import { areBoundsOverlapping } from '../../domain/bounds';
-import type { RecordList } from '../../domain/collections';
-import { METROPOLITAN_FRANCE_BOUNDS } from '../../domain/coverage';
+import { EMPTY_RECORD_LIST, type RecordList } from '../../domain/collections';
 import {
   removeSupersededDiagnostics,
   sumClassCounts,
   type Diagnostic,
-  type EnergyClassCounts,
 } from '../../domain/diagnostic';
 import type { DiagnosticFilters } from '../../domain/prospecting/filters';
 import { assertWithinLimit, MAX_COUNTS, type Limit } from '../../domain/prospecting/limits';
-import { isOverseasCode } from '../../domain/prospecting/municipalityCodes';
 import { createLocalityResolver } from '../../domain/prospecting/locality';
 import { buildReadyResult, type ReadyResult } from '../../domain/prospecting/result';
 import {
@@ -26,31 +21,9 @@ import {
 } from '../../domain/prospecting/searchExtent';
 import { selectInExtent } from '../../domain/prospecting/selectInExtent';
 import { mapInTimeSlices } from '../../domain/scheduling';
-import type { Query } from '../query';
+import { getDiagnosticArea, getDiagnosticCountsQuery, isOverseasExtent } from './diagnosticCounts';
 import { geocodeAddresses } from './geocodeAddresses';
-import type { QueryContext, SearchContext } from './searchContext';
-
-/** ADEME's positions are wrong overseas, so there the rows are found by commune and geocoded. */
-export function isOverseas(extent: SearchExtent): boolean {
-  if (extent.kind === 'municipality') return isOverseasCode(extent.municipality.inseeCode);
-  return !areBoundsOverlapping(getExtentBounds(extent), METROPOLITAN_FRANCE_BOUNDS);
-}
-
-export function getDiagnosticArea(extent: SearchExtent): DiagnosticArea {
-  if (extent.kind !== 'municipality') return extent;
-  return { kind: 'municipalities', inseeCodes: [extent.municipality.inseeCode] };
-}
-
-export function getDiagnosticCountsQuery(
-  { sources }: QueryContext,
-  area: DiagnosticArea,
-  filters: DiagnosticFilters,
-): Query<EnergyClassCounts> {
-  return {
-    queryKey: ['diagnosticCounts', area, { ...filters, energyClasses: undefined }],
-    queryFn: () => sources.diagnostics.countDiagnostics(area, filters),
-  };
-}
+import type { SearchContext } from './searchContext';
 
 async function loadDiagnostics(
   context: SearchContext,
@@ -68,7 +41,7 @@ async function loadDiagnostics(
   });
 }
 
-async function loadByMunicipality(
+async function loadDiagnosticsByMunicipality(
   context: SearchContext,
   extent: SpatialExtent,
   filters: DiagnosticFilters,
@@ -82,14 +55,14 @@ async function loadByMunicipality(
   return loadDiagnostics(context, { kind: 'municipalities', inseeCodes }, filters, 'candidates');
 }
 
-function loadExtent(
+function loadDiagnosticsInExtent(
   context: SearchContext,
   extent: SearchExtent,
   filters: DiagnosticFilters,
 ): Promise<RecordList<Diagnostic>> {
   context.reportStep('counting');
-  return extent.kind !== 'municipality' && isOverseas(extent)
-    ? loadByMunicipality(context, extent, filters)
+  return extent.kind !== 'municipality' && isOverseasExtent(extent)
+    ? loadDiagnosticsByMunicipality(context, extent, filters)
     : loadDiagnostics(context, getDiagnosticArea(extent), filters, 'rows');
 }
 
@@ -100,7 +73,7 @@ async function buildRows(
 ): Promise<DiagnosticRow[]> {
   const addresses = diagnostics.map(({ address }) => address);
   const getLocality = createLocalityResolver(extent, addresses);
-  const findMatch = isOverseas(extent) ? await geocodeAddresses(context, addresses) : null;
+  const findMatch = isOverseasExtent(extent) ? await geocodeAddresses(context, addresses) : null;
 
   function getPosition({ address, point }: Diagnostic): RowPosition | null {
     if (!findMatch) return point && { point, isApproximate: address.precision !== 'exact' };
@@ -126,11 +99,11 @@ export async function searchDiagnostics(
   extent: SearchExtent,
   filters: DiagnosticFilters,
 ): Promise<ReadyResult> {
-  const { records, skippedCount } = await loadExtent(context, extent, filters);
+  const { records, skippedCount } = await loadDiagnosticsInExtent(context, extent, filters);
   const diagnostics = removeSupersededDiagnostics(records);
   const omittedCounts = { skipped: skippedCount, superseded: records.length - diagnostics.length };
   const rows = await buildRows(context, diagnostics, extent);
-  if (extent.kind === 'municipality' || !isOverseas(extent)) {
+  if (extent.kind === 'municipality' || !isOverseasExtent(extent)) {
     return buildReadyResult(rows, omittedCounts);
   }
 

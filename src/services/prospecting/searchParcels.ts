@@ -1,6 +1,5 @@
-import { mergeRecordLists } from '../../domain/batches';
 import type { Building } from '../../domain/building';
-import type { RecordList } from '../../domain/collections';
+import { mergeRecordLists, type RecordList } from '../../domain/collections';
 import { ResultLimitError } from '../../domain/errors';
 import { isAreaInRange, type ParcelFilters } from '../../domain/prospecting/filters';
 import { assertWithinLimit, LimitExceededError, MAX_COUNTS } from '../../domain/prospecting/limits';

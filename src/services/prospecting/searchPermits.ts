@@ -7,8 +7,8 @@ import { assertWithinLimit } from '../../domain/prospecting/limits';
 import { createLocalityResolver } from '../../domain/prospecting/locality';
 import {
   createSiteLocator,
+  filterPermitsByAddress,
   getDeclaredAddress,
-  selectPermitsNear,
   type PermitSite,
 } from '../../domain/prospecting/permitSite';
 import { buildReadyResult, type ReadyResult } from '../../domain/prospecting/result';
@@ -30,7 +30,7 @@ async function locateSites(
   const { sources, signal, reportStep } = context;
   // Every address is geocoded, since the match also repairs a truncated street name.
   const findMatch = await geocodeAddresses(context, allPermits);
-  const permits = selectPermitsNear(extent, allPermits, findMatch);
+  const permits = filterPermitsByAddress(extent, allPermits, findMatch);
 
   reportStep('citedParcels');
   const references = permits.flatMap(({ inseeCode, citedParcels }) =>
@@ -46,7 +46,10 @@ async function locateSites(
   return { records, skippedCount: parcels.skippedCount };
 }
 
-function selectInMunicipality(sites: PermitSite[], inseeCode: string): ExtentSelection<PermitSite> {
+function selectSitesInMunicipality(
+  sites: PermitSite[],
+  inseeCode: string,
+): ExtentSelection<PermitSite> {
   if (!isArrondissementCode(inseeCode)) return { items: sites, unlocatedCount: 0 };
   return {
     items: sites.filter((site) => site.inseeCode === inseeCode),
@@ -100,7 +103,7 @@ export async function searchPermits(
   const sites = await locateSites(context, permits.records, extent);
   const { items, unlocatedCount } =
     extent.kind === 'municipality'
-      ? selectInMunicipality(sites.records, extent.municipality.inseeCode)
+      ? selectSitesInMunicipality(sites.records, extent.municipality.inseeCode)
       : selectInExtent(sites.records, extent);
   assertWithinLimit('rows', items.length);
 

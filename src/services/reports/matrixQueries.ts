@@ -8,8 +8,8 @@ import {
 } from '../../domain/matrix';
 import type { Parcel } from '../../domain/parcel';
 import { mapVerifiable } from '../../domain/verifiable';
+import { fetchSupplementary } from '../fetchSupplementary';
 import type { ServiceContext } from '../serviceContext';
-import { fetchSupplementary } from './fetchSupplementary';
 import { getParcelTransactionsQuery } from './transactionQueries';
 
 /** Loads the data of the matrix statement. Every part is supplementary to `parcel` itself. */

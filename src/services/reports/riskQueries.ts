@@ -7,11 +7,9 @@ import type {
   RiskSummary,
 } from '../../domain/risk';
 import type { Verifiable } from '../../domain/verifiable';
-import type { Query } from '../query';
+import { fetchSupplementary, settleSupplementary } from '../fetchSupplementary';
+import { QUERY_LIFETIME_MS, type Query } from '../query';
 import type { ServiceContext } from '../serviceContext';
-import { fetchSupplementary, settleSupplementary } from './fetchSupplementary';
-
-const SUMMARY_LIFETIME_MS = 30 * 60 * 1000;
 
 type RiskSummaryQuery = Query<Verifiable<RiskSummary>> & {
   staleTime: (query: { state: { data?: Verifiable<RiskSummary> } }) => number;
@@ -25,7 +23,7 @@ export function getRiskSummaryQuery({ sources }: ServiceContext, parcel: Parcel)
       const summary = await sources.risks.fetchSummary(findInteriorPoint(parcel.geometry));
       return summary ? { status: 'verified', value: summary } : { status: 'notVerified' };
     },
-    staleTime: ({ state }) => (state.data?.status === 'verified' ? SUMMARY_LIFETIME_MS : 0),
+    staleTime: ({ state }) => (state.data?.status === 'verified' ? QUERY_LIFETIME_MS : 0),
   };
 }
 
@@ -75,6 +73,7 @@ export async function loadRiskReport(context: ServiceContext, parcel: Parcel): P
     ]);
   const details = [seismicZone, radonCategory, clayLevel, disasterOrders];
   const isPrintableWithoutSummary = details.some(({ status }) => status === 'verified');
+  // With nothing to print, awaiting a refused `summaryRequest` again rethrows its error.
   const summary =
     settledSummary.status === 'notVerified' && isPrintableWithoutSummary
       ? settledSummary

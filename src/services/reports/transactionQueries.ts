@@ -1,7 +1,7 @@
 import { formatISO } from 'date-fns/formatISO';
 import { subYears } from 'date-fns/subYears';
 import { getPointBounds } from '../../domain/bounds';
-import { deduplicateByKey, type RecordList } from '../../domain/collections';
+import { deduplicateByKey, mergeRecordLists, type RecordList } from '../../domain/collections';
 import { findInteriorPoint } from '../../domain/geometry';
 import { groupTransactions, selectParcelTransactions } from '../../domain/groupTransactions';
 import {
@@ -42,9 +42,7 @@ async function loadTransactions(
       context.queryClient.fetchQuery(getSectionRowsQuery(context, section)),
     ),
   );
-  let skippedCount = 0;
-  for (const rowList of rowLists) skippedCount += rowList.skippedCount;
-  const rows = rowLists.flatMap((rowList) => rowList.records);
+  const { records: rows, skippedCount } = mergeRecordLists(rowLists);
   return { records: await groupTransactions(rows), skippedCount };
 }
 

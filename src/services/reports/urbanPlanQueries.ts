@@ -1,15 +1,15 @@
 import { getGeometryBounds } from '../../domain/bounds';
-import type { RecordList } from '../../domain/collections';
+import { mergeRecordLists, type RecordList } from '../../domain/collections';
 import { SourceError } from '../../domain/errors';
 import type { Bounds } from '../../domain/geo';
 import type { Parcel } from '../../domain/parcel';
-import { computeParcelZoning, type ParcelZoning } from '../../domain/parcelZoning';
+import { computeParcelZoning, listZoneShares, type ParcelZoning } from '../../domain/parcelZoning';
 import { selectParcelRules, type UrbanPlanReport } from '../../domain/urbanRule';
 import { mapVerifiable } from '../../domain/verifiable';
 import type { Sector, Zone } from '../../domain/zone';
+import { fetchSupplementary } from '../fetchSupplementary';
 import type { Query } from '../query';
 import type { ServiceContext } from '../serviceContext';
-import { fetchSupplementary } from './fetchSupplementary';
 
 /** Returns the zones and sectors that overlap `bounds`, with their whole geometry. */
 export function getZonesInBoundsQuery(
@@ -23,10 +23,7 @@ export function getZonesInBoundsQuery(
         sources.zones.listZones(bounds),
         sources.zones.listSectors(bounds),
       ]);
-      return {
-        records: [...zones.records, ...sectors.records],
-        skippedCount: zones.skippedCount + sectors.skippedCount,
-      };
+      return mergeRecordLists<Zone | Sector>([zones, sectors]);
     },
   };
 }
@@ -77,7 +74,7 @@ export async function loadUrbanPlanReport(
     }),
   ]);
   // A parcel on a municipal border also touches the neighbour's plan.
-  const planIds = 'shares' in zoning ? zoning.shares.map(({ zone }) => zone.planId) : [];
+  const planIds = listZoneShares(zoning).map(({ zone }) => zone.planId);
   const plans = mapVerifiable(nearbyPlans, (candidates) =>
     candidates.filter((plan) => planIds.includes(plan.id)),
   );

@@ -82,6 +82,7 @@ export function createSearchService(
         mode: 'reference',
         query: parcel.id,
         context: parcel.municipality,
+        // A recent search finds its parcel by `point`, so it is the farthest from the boundary.
         point: findLabelPosition(parcel.geometry).point,
       });
     },

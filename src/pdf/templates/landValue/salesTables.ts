@@ -5,8 +5,8 @@ import type { Localization } from '../../../i18n/localization';
 import type { Block } from '../../blocks/block';
 import type { Table } from '../../blocks/table';
 import type { Cell } from '../../blocks/tableRow';
+import { MISSING_VALUE } from '../missingValue';
 import type { DocumentSubject } from '../parcelDocument';
-import { MISSING_VALUE } from '../sectionBlocks';
 import type { ListedSale } from './listedSales';
 
 const COLUMN_LAYOUTS = {

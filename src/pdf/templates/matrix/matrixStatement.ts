@@ -16,9 +16,10 @@ import {
   type CadastreLayers,
 } from '../cadastreLayers';
 import { buildFigureBlocks } from '../figureBlocks';
+import { MISSING_VALUE } from '../missingValue';
+import { buildNotes } from '../noteBlocks';
 import { buildMeasuredAreaCard, buildReferenceCard, buildRegisteredAreaCard } from '../parcelCards';
 import type { DocumentBody, DocumentSubject } from '../parcelDocument';
-import { buildNotes, MISSING_VALUE } from '../sectionBlocks';
 import { listAreaDetails, listIdentificationDetails } from './matrixDetails';
 
 export const MATRIX_FRAME = { heightMm: 80, minScale: 500 };

@@ -15,7 +15,7 @@ import type { Block } from '../../blocks/block';
 import type { KeyFigure } from '../../blocks/cards';
 import type { Table } from '../../blocks/table';
 import type { Cell } from '../../blocks/tableRow';
-import { MISSING_VALUE } from '../sectionBlocks';
+import { MISSING_VALUE } from '../missingValue';
 
 const STATUS_RANKS: Record<Exposure['status'], number> = {
   concerned: 0,

@@ -10,7 +10,7 @@ import type { Localization } from '../../../i18n/localization';
 import type { Block } from '../../blocks/block';
 import type { Table } from '../../blocks/table';
 import type { Cell } from '../../blocks/tableRow';
-import { MISSING_VALUE } from '../sectionBlocks';
+import { MISSING_VALUE } from '../missingValue';
 
 const PLAN_FAMILIES: PreventionPlanFamily[] = ['natural', 'technological', 'mining'];
 

@@ -5,8 +5,9 @@ import type { Block } from '../../blocks/block';
 import type { KeyFigure } from '../../blocks/cards';
 import type { FramedImage } from '../../map/mapFigure';
 import { buildFigureBlocks } from '../figureBlocks';
+import { MISSING_VALUE } from '../missingValue';
+import { buildNotes } from '../noteBlocks';
 import type { DocumentBody, DocumentSubject } from '../parcelDocument';
-import { buildNotes, MISSING_VALUE } from '../sectionBlocks';
 import { buildHazardBlocks, buildHazardCard } from './hazardBlocks';
 import {
   buildDisasterOrderBlocks,

@@ -6,7 +6,7 @@ import type { Block } from '../../blocks/block';
 import type { KeyFigure } from '../../blocks/cards';
 import type { Detail, Table } from '../../blocks/table';
 import type { Cell } from '../../blocks/tableRow';
-import { MISSING_VALUE } from '../sectionBlocks';
+import { MISSING_VALUE } from '../missingValue';
 
 export const RULE_SECTIONS = ['prescriptions', 'easements', 'preemptionRights'] as const;
 type RuleSection = (typeof RULE_SECTIONS)[number];

@@ -1,15 +1,16 @@
 import type { RecordList } from '../../../domain/collections';
-import type { ParcelZoning } from '../../../domain/parcelZoning';
+import { listZoneShares, type ParcelZoning } from '../../../domain/parcelZoning';
 import { joinDetails } from '../../../domain/text';
 import type { UrbanPlanReport } from '../../../domain/urbanRule';
 import type { Sector, Zone } from '../../../domain/zone';
-import { describeShare } from '../../../i18n/describeUrbanPlan';
+import { describeShare, describeZoneType } from '../../../i18n/describeUrbanPlan';
 import type { Localization } from '../../../i18n/localization';
 import type { Block } from '../../blocks/block';
 import type { KeyFigure } from '../../blocks/cards';
 import type { FramedImage } from '../../map/mapFigure';
+import { MISSING_VALUE } from '../missingValue';
+import { buildNotes } from '../noteBlocks';
 import type { DocumentBody, DocumentSubject } from '../parcelDocument';
-import { buildNotes, MISSING_VALUE } from '../sectionBlocks';
 import { buildRuleBlocks, buildRuleCard, RULE_SECTIONS } from './ruleBlocks';
 import { buildZoneFigure } from './zoneFigure';
 import { buildZoningBlocks, buildZoningNotes } from './zoningBlocks';
@@ -41,7 +42,7 @@ function buildZoningCard(zoning: ParcelZoning, localization: Localization): KeyF
     label,
     value: joinDetails(shares.map(({ zone }) => zone.code)),
     detail: isInOneZone
-      ? t(`zoning.types.${shares[0].zone.type ?? 'unknown'}`)
+      ? describeZoneType(shares[0].zone, localization)
       : joinDetails(shares.map(({ share }) => describeShare(share, localization))),
   };
 }
@@ -68,7 +69,7 @@ function buildFigure(
   { map, report, visibleZones, hasNeighborZones }: UrbanPlanData,
 ): Block[] {
   const { t } = subject.localization;
-  const shares = 'shares' in report.zoning ? report.zoning.shares : [];
+  const shares = listZoneShares(report.zoning);
   const { records, skippedCount } = visibleZones;
   const warnings = [
     skippedCount > 0 && t('urbanPlan.extract.skipped', { count: skippedCount }),

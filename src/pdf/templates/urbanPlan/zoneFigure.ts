@@ -7,6 +7,7 @@ import type { ZoneShare } from '../../../domain/parcelZoning';
 import { mapInTimeSlices } from '../../../domain/scheduling';
 import { compareText, joinDetails } from '../../../domain/text';
 import type { Sector, Zone } from '../../../domain/zone';
+import { describeZoneType } from '../../../i18n/describeUrbanPlan';
 import { applyOpacity, colors, zoneColors } from '../../../theme';
 import { zoneShades } from '../../../theme/printColors';
 import type { Block } from '../../blocks/block';
@@ -85,10 +86,7 @@ export function buildZoneFigure(
     }
     legendItems.push({
       symbol: { kind: 'area', color: applyOpacity(color, FILL_OPACITY) },
-      text: joinDetails([
-        zone.code,
-        subject.localization.t(`zoning.types.${zone.type ?? 'unknown'}`),
-      ]),
+      text: joinDetails([zone.code, describeZoneType(zone, subject.localization)]),
     });
   }
   const features = [...areas, ...labels];

@@ -1,10 +1,15 @@
 import type { ParcelZoning, ZoneShare } from '../../../domain/parcelZoning';
 import type { UrbanPlanReport } from '../../../domain/urbanRule';
-import { describeShare, describeUrbanPlan, describeZone } from '../../../i18n/describeUrbanPlan';
+import {
+  describeShare,
+  describeUrbanPlan,
+  describeZone,
+  describeZoneType,
+} from '../../../i18n/describeUrbanPlan';
 import type { Localization } from '../../../i18n/localization';
 import type { Block } from '../../blocks/block';
 import type { Detail } from '../../blocks/table';
-import { buildNotes } from '../sectionBlocks';
+import { buildNotes } from '../noteBlocks';
 import { buildLinkCell, listEmptyRuleDetails } from './ruleBlocks';
 
 function listPlanDetails({ plans }: UrbanPlanReport, localization: Localization): Detail[] {
@@ -41,7 +46,7 @@ function buildZoneTable(shares: ZoneShare[], localization: Localization): Block 
       },
     ],
     rows: shares.map(({ zone, share, areaM2 }) => {
-      const typeName = t(`zoning.types.${zone.type ?? 'unknown'}`);
+      const typeName = describeZoneType(zone, localization);
       const { detail: label } = describeZone(zone, localization);
       return {
         cells: [

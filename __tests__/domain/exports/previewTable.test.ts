@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { decodePreviewTable } from '../../src/domain/exports/previewTable';
+import { decodePreviewTable } from '../../../src/domain/exports/previewTable';
 
 const frozenText = readFileSync(
-  require.resolve('../storage/frozen/exportPreview.v1.jsonl'),
+  require.resolve('../../storage/frozen/exportPreview.v1.jsonl'),
   'utf8',
 );
 

@@ -1,14 +1,13 @@
-import { SourceError, type SourceErrorKind } from '../../domain/errors';
-import type { Verifiable } from '../../domain/verifiable';
-import type { Query } from '../query';
-import type { ServiceContext } from '../serviceContext';
+import { SourceError, type SourceErrorKind } from '../domain/errors';
+import type { Verifiable } from '../domain/verifiable';
+import type { Query } from './query';
+import type { ServiceContext } from './serviceContext';
 
 const FATAL_ERROR_KINDS: SourceErrorKind[] = ['timeout', 'offline'];
 
 /**
- * Awaits a part that a document can be printed without. A refusal resolves to `notVerified`; a
- * timeout or the offline state rejects. Never call it from a `queryFn`, which would cache the
- * refusal as data.
+ * Awaits a part that a document or a list is usable without. A refusal resolves to `notVerified`;
+ * a timeout or the offline state rejects. A `queryFn` that calls it caches the refusal as data.
  */
 export async function settleSupplementary<Data>(request: Promise<Data>): Promise<Verifiable<Data>> {
   try {

@@ -1,6 +1,6 @@
-import { getPointBounds } from '../../src/domain/bounds';
-import { computeDistance } from '../../src/domain/geodesy';
-import { fixture, samplePlot, startTestServices } from '../support/testEnvironment';
+import { getPointBounds } from '../../../src/domain/bounds';
+import { computeDistance } from '../../../src/domain/geodesy';
+import { fixture, samplePlot, startTestServices } from '../../support/testEnvironment';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const distantPlot = fixture.plots.find(

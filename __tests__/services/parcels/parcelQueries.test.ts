@@ -1,9 +1,9 @@
-import { getPlot } from '../../dev/fixtures/createFixture';
-import { PARCEL_IDS } from '../../dev/fixtures/parcelIds';
-import { SourceError } from '../../src/domain/errors';
-import { getCurrentAddressesQuery } from '../../src/services/parcels/parcelQueries';
-import { buildAddress, buildParcel } from '../support/builders';
-import { fixture, startTestServices } from '../support/testEnvironment';
+import { getPlot } from '../../../dev/fixtures/createFixture';
+import { PARCEL_IDS } from '../../../dev/fixtures/parcelIds';
+import { SourceError } from '../../../src/domain/errors';
+import { getCurrentAddressesQuery } from '../../../src/services/parcels/parcelQueries';
+import { buildAddress, buildParcel } from '../../support/builders';
+import { fixture, startTestServices } from '../../support/testEnvironment';
 
 it('lists every address of a parcel', async () => {
   const { services } = await startTestServices();

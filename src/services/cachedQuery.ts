@@ -1,5 +1,5 @@
-import type { Query } from '../query';
-import type { ServiceContext } from '../serviceContext';
+import type { Query } from './query';
+import type { ServiceContext } from './serviceContext';
 
 /** The cadastre is published quarterly, and addresses change as slowly. */
 const DEFAULT_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
@@ -31,7 +31,7 @@ export function createCachedQuery<Data>(
     }
   }
 
-  async function fetchAndCache(): Promise<Data> {
+  async function fetchAndCacheData(): Promise<Data> {
     const entry: CacheEntry<Data> = { data: await fetchData(), fetchedAtMs: Date.now() };
     // A full disk must not fail the query.
     void Promise.allSettled([fileCache.writeEntry(cacheKey, JSON.stringify(entry))]);
@@ -39,14 +39,14 @@ export function createCachedQuery<Data>(
   }
 
   async function refreshEntry(): Promise<void> {
-    queryClient.setQueryData(queryKey, await fetchAndCache());
+    queryClient.setQueryData(queryKey, await fetchAndCacheData());
   }
 
   return {
     queryKey,
     async queryFn() {
       const entry = await readEntry();
-      if (!entry) return fetchAndCache();
+      if (!entry) return fetchAndCacheData();
       // When the refresh fails, the stale entry stays in use.
       if (Date.now() - entry.fetchedAtMs >= maxAgeMs) void Promise.allSettled([refreshEntry()]);
       return entry.data;

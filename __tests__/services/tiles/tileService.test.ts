@@ -1,6 +1,4 @@
-import { DEFAULT_SETTINGS } from '../../src/domain/settings';
-import { listVisibleLayers } from '../../src/services/tiles/visibleLayers';
-import { startTestServices } from '../support/testEnvironment';
+import { startTestServices } from '../../support/testEnvironment';
 
 describe('checkBaseMap', () => {
   it('falls back to the other base map when that one loads', async () => {
@@ -38,7 +36,7 @@ describe('checkBaseMap', () => {
     });
   });
 
-  it('does not blame the provider while offline', async () => {
+  it('reports no provider failure while offline', async () => {
     const { services, device } = await startTestServices();
     device.setOnline(false);
 
@@ -84,40 +82,5 @@ describe('cacheVisibleTiles', () => {
     await services.tiles.cacheVisibleTiles();
 
     expect(services.stores.map.getState().failedBaseMap).toBeNull();
-  });
-});
-
-describe('listVisibleLayers', () => {
-  async function listLayers({ zoom = 17, isOnline = true, ...settings }) {
-    const { services } = await startTestServices();
-    return listVisibleLayers(services, {
-      baseMap: 'plan',
-      zoom,
-      isOnline,
-      settings: { ...DEFAULT_SETTINGS, ...settings },
-    });
-  }
-
-  it.each([
-    [{ zoom: 14 }, ['plan']],
-    [{ zoom: 15 }, ['plan', 'cadastreFull']],
-    [{ showParcelNumbers: false }, ['plan', 'cadastreBuildings']],
-    [{ showBuilt: false }, ['plan', 'cadastreNumbers']],
-    [{ showParcelNumbers: false, showBuilt: false }, ['plan', 'cadastreOutlines']],
-    [
-      { zoom: 19, overlays: { rpg: true, drone: true, plu: true } },
-      ['plan', 'plu', 'drone', 'rpg', 'cadastreFull'],
-    ],
-    [{ isOnline: false, overlays: { plu: true } }, ['plan', 'cadastreFull']],
-  ])('with %j shows %j', async (conditions, expectedIds) => {
-    const layers = await listLayers(conditions);
-
-    expect(layers.map((layer) => layer.id)).toEqual(expectedIds);
-  });
-
-  it('reads the cache directory while offline', async () => {
-    const [baseLayer] = await listLayers({ isOnline: false });
-
-    expect(baseLayer.offlineDirectoryUri).toBe('memory://cache/cache/tiles/plan');
   });
 });

@@ -1,0 +1,2 @@
+/** Stands for a value that the source does not give. */
+export const MISSING_VALUE = '—';
