@@ -31,11 +31,11 @@ export function HelpProvider({ children }: Props): ReactNode {
   const [topic, setTopic] = useTransientState<HelpTopic>(TOOLTIP_DURATION_MS);
 
   const showHelpOnce = useCallback(
-    (usedTopic: HelpTopic) => {
+    (requestedTopic: HelpTopic) => {
       const { showHelp, shownHelpTopics } = stores.settings.getState();
-      if (!showHelp || shownHelpTopics.includes(usedTopic)) return;
-      setTopic(usedTopic);
-      updateSettings({ shownHelpTopics: [...shownHelpTopics, usedTopic] });
+      if (!showHelp || shownHelpTopics.includes(requestedTopic)) return;
+      setTopic(requestedTopic);
+      updateSettings({ shownHelpTopics: [...shownHelpTopics, requestedTopic] });
     },
     [stores, setTopic, updateSettings],
   );

@@ -21,7 +21,7 @@ export type DatePickerProps = {
   onDismiss: () => void;
 };
 
-/** Everything that an entry point hands to the app besides the data sources. */
+/** Everything that an entry point passes to the app besides the data sources. */
 export type Platform = Device & {
   /** Null in an Android build without a Google Maps key, where the map view would crash. */
   MapView: ComponentType<MapViewProps> | null;

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { FailureNotice } from '../components/common/FailureNotice';
 import { DocumentRow } from '../components/documents/DocumentRow';
 import { useDocumentActions } from '../components/documents/useDocumentActions';
-import { useLeaveWhenFinished } from '../components/documents/useLeaveWhenFinished';
+import { useNavigateOnCompletion } from '../components/documents/useNavigateOnCompletion';
 import { Screen } from '../components/layout/Screen';
 import { ScreenScrollView } from '../components/layout/ScreenScrollView';
 import { Button } from '../components/ui/Button';
@@ -36,7 +36,7 @@ export function DocumentProgressScreen({
     label: t('documents.progress.cancel'),
     onPress: () => records.forEach(actions.cancelDocument),
   };
-  useLeaveWhenFinished(records, summary.status === 'ready');
+  useNavigateOnCompletion(records, summary.status === 'ready');
 
   return (
     <Screen

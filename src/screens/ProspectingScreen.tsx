@@ -88,7 +88,7 @@ export function ProspectingScreen(): ReactNode {
         />
       )}
       {(sheetName === 'extent' || sheetName === 'municipality') && (
-        <ExtentPicker offersMapView={sheetName === 'extent'} onClose={closeSheet} />
+        <ExtentPicker showsCurrentViewRow={sheetName === 'extent'} onClose={closeSheet} />
       )}
       {sheetName === 'filters' && <FilterSheet criteria={criteria} onClose={closeSheet} />}
       {hasRows && sheetName === 'sort' && <SortSheet query={query} onClose={closeSheet} />}

@@ -13,7 +13,7 @@ type Props<Data> = {
   children: (data: Data) => ReactNode;
 };
 
-/** A block that loads, fails and retries by itself. */
+/** Renders the data of `query`, its error with a Retry button, or `skeleton`. */
 export function QueryBlock<Data>({
   query,
   skeleton = <SkeletonRow isFlush />,

@@ -41,7 +41,7 @@ export function GenerateForm({ parcel }: Props): ReactNode {
   });
 
   function handleSubmit(): void {
-    // Offline, the refusal comes without a question first.
+    // Offline, `generateDocuments` rejects, so the dialog is skipped.
     if (shapes.length > 0 && isOnline) setIsDialogOpen(true);
     else generateAction.run([]);
   }

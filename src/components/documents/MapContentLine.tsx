@@ -10,7 +10,7 @@ import { Icon } from '../ui/Icon';
 
 type Props = { shapeCount: number };
 
-/** Says what the documents take from the map. */
+/** Shows the base map and the number of shapes that the documents will print. */
 export function MapContentLine({ shapeCount }: Props): ReactNode {
   const { t } = useLocalization();
   const baseMap = useStore(useServices().stores.map, (state) => state.activeBaseMap);

@@ -5,7 +5,7 @@ import { useSelectedParcel } from '../../hooks/useSelectedParcel';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../ui/Button';
 
-/** Leads to the document picker, or to the map while no parcel is selected. */
+/** Navigates to the document picker, or to the map while no parcel is selected. */
 export function NewDocumentButton(): ReactNode {
   const { t } = useLocalization();
   const navigation = useAppNavigation();

@@ -30,7 +30,7 @@ type Props = Pick<ExportedList, 'query' | 'retrievedAt'> & {
 
 /** Exports the listed rows, then opens the preview. Closing the sheet cancels a running export. */
 export function ExportSheet({ query, retrievedAt, allRows, onClose }: Props): ReactNode {
-  const list: ExportedList = { query, retrievedAt, ...useMatchingRows(allRows) };
+  const { rows, searchText } = useMatchingRows(allRows);
   const localization = useLocalization();
   const { t } = localization;
   const services = useServices();
@@ -44,9 +44,10 @@ export function ExportSheet({ query, retrievedAt, allRows, onClose }: Props): Re
   const isRunning = state.status === 'running';
 
   function handleSubmit(): void {
+    const request = { query, retrievedAt, rows, searchText, format, includesPdf };
     startTask(async (options) => ({
       status: 'saved',
-      record: await services.exports.createExport({ ...list, format, includesPdf }, options),
+      record: await services.exports.createExport(request, options),
     }));
   }
 
@@ -54,8 +55,8 @@ export function ExportSheet({ query, retrievedAt, allRows, onClose }: Props): Re
     <Sheet
       title={t('exports.sheet.title')}
       subtitle={joinDetails([
-        describeRowCount(list.query.dataset, list.rows.length, localization),
-        describeExtent(list.query.extent, localization),
+        describeRowCount(query.dataset, rows.length, localization),
+        describeExtent(query.extent, localization),
       ])}
       onClose={onClose}
     >
@@ -95,7 +96,7 @@ export function ExportSheet({ query, retrievedAt, allRows, onClose }: Props): Re
       <Button
         icon="download-outline"
         label={t(state.status === 'failed' ? 'common.retry' : 'exports.sheet.submit')}
-        disabled={list.rows.length === 0}
+        disabled={rows.length === 0}
         isBusy={isRunning}
         onPress={handleSubmit}
       />

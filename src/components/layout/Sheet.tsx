@@ -17,7 +17,7 @@ const DRAG_THRESHOLDS: [number, number] = [-10, 10];
 type Props = {
   title: string;
   subtitle?: string;
-  /** The heights at which the sheet rests, in points or `%`. By default it fits its content. */
+  /** The heights to which the sheet snaps, in points or `%`. By default it fits its content. */
   snapPoints?: (number | string)[];
   /** False leaves the map behind the sheet visible and usable. */
   isModal?: boolean;

@@ -7,7 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { Banner } from '../ui/Banner';
 import { TextButton } from '../ui/TextButton';
 
-/** Says that the device is offline, or that the tile provider fails. */
+/** Shown while the device is offline or the tile provider fails. */
 export function ConnectionBanner(): ReactNode {
   const { t } = useLocalization();
   const { stores, tiles } = useServices();

@@ -9,7 +9,7 @@ import { Sheet } from '../layout/Sheet';
 import { OverlaySettings } from '../overlays/OverlaySettings';
 import { BaseMapCard } from './BaseMapCard';
 
-/** Leaves enough of the map visible to judge each change. */
+/** Leaves enough of the map visible to preview each change. */
 const SNAP_POINTS = ['66%'];
 
 type Props = { onClose: () => void };

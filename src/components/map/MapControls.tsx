@@ -36,7 +36,7 @@ export function MapControls({
   const showHelp = useShowHelp();
   const sheetHeight = useMapSheetHeight();
 
-  function createHandler(topic: HelpTopic, action: () => void): () => void {
+  function createHandlerWithHelp(topic: HelpTopic, action: () => void): () => void {
     return () => {
       action();
       showHelp(topic);
@@ -47,14 +47,14 @@ export function MapControls({
     <>
       <View style={styles.row}>
         <MapSearchBar
-          onOpenMenu={createHandler('menu', onOpenMenu)}
-          onOpenSearch={createHandler('search', onOpenSearch)}
+          onOpenMenu={createHandlerWithHelp('menu', onOpenMenu)}
+          onOpenSearch={createHandlerWithHelp('search', onOpenSearch)}
         />
         <IconButton
           variant="floating"
           icon="settings-outline"
           label={t('settings.title')}
-          onPress={createHandler('settings', () => navigation.navigate('Settings'))}
+          onPress={createHandlerWithHelp('settings', () => navigation.navigate('Settings'))}
         />
       </View>
       <ConnectionBanner />
@@ -69,7 +69,7 @@ export function MapControls({
         variant="floating"
         icon="layers-outline"
         label={t('map.layers')}
-        onPress={createHandler('layers', onOpenLayers)}
+        onPress={createHandlerWithHelp('layers', onOpenLayers)}
       />
       <View style={styles.mapInformation}>
         <ScaleBar />
@@ -80,7 +80,7 @@ export function MapControls({
           variant="floating"
           icon="pencil"
           label={t('drawing.start')}
-          onPress={createHandler('draw', drawing.startDrawing)}
+          onPress={createHandlerWithHelp('draw', drawing.startDrawing)}
         />
         <LocateButton />
       </View>

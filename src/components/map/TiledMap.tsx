@@ -8,7 +8,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { useTileLayers } from './useTileLayers';
 
 type Props = Omit<MapViewProps, 'tileLayers'> & {
-  /** The whole zoom level, which decides the visible layers. */
+  /** The integer zoom level, which determines the visible layers. */
   zoom: number;
 };
 

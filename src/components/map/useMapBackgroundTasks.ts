@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 
-/** Keeps the parcel and tile caches in step with the home map, and watches the tile provider. */
+/** Fills the parcel and tile caches as the home map moves, and monitors the tile provider. */
 export function useMapBackgroundTasks(): void {
   const { stores, selection, tiles, platform } = useServices();
 

@@ -20,7 +20,7 @@ type Props<Data> = {
   describeData: (data: Data, localization: Localization) => LookupText;
 };
 
-/** One line of the popover, which loads, fails and retries by itself. */
+/** A row of the popover, with its own loading, error and retry states. */
 export function LookupRow<Data>({ topic, query, describeData }: Props<Data>): ReactNode {
   const localization = useLocalization();
   const { t } = localization;

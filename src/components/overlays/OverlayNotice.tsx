@@ -5,7 +5,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { Banner } from '../ui/Banner';
 import { useHiddenOverlays } from './useHiddenOverlays';
 
-/** Says why an enabled overlay is not on the map. */
+/** Shows why an enabled overlay is not rendered. */
 export function OverlayNotice(): ReactNode {
   const { t } = useLocalization();
   const { hiddenOverlays, message } = useHiddenOverlays(OVERLAYS);

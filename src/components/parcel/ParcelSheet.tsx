@@ -26,8 +26,8 @@ export function ParcelSheet({ parcel }: Props): ReactNode {
   const { t } = localization;
   const { selection } = useServices();
   const addressLine = useParcelAddressLine(parcel);
-  const restingHeight = useMapSheetHeight();
-  const snapPoints = useMemo(() => [restingHeight, '100%'], [restingHeight]);
+  const collapsedHeight = useMapSheetHeight();
+  const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
   const [openDetail, setOpenDetail] = useState<'urbanPlan' | 'risks' | null>(null);
   const title = describeParcel(parcel, localization);
   return (

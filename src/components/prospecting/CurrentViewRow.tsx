@@ -7,7 +7,7 @@ import { useViewExtent } from './useViewExtent';
 
 type Props = { isFlush?: boolean; onSelect: (extent: SearchExtent) => void };
 
-/** Offers what the home map shows as the extent. */
+/** Selects the visible bounds of the home map as the search extent. */
 export function CurrentViewRow({ isFlush, onSelect }: Props): ReactNode {
   const { t, formatDistance } = useLocalization();
   const extent = useViewExtent();

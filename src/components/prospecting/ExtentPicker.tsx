@@ -6,9 +6,9 @@ import { MunicipalityPicker } from '../common/MunicipalityPicker';
 import { Section } from '../ui/Section';
 import { CurrentViewRow } from './CurrentViewRow';
 
-type Props = { offersMapView: boolean; onClose: () => void };
+type Props = { showsCurrentViewRow: boolean; onClose: () => void };
 
-export function ExtentPicker({ offersMapView, onClose }: Props): ReactNode {
+export function ExtentPicker({ showsCurrentViewRow, onClose }: Props): ReactNode {
   const { t } = useLocalization();
   const { setExtent } = useCriteriaActions();
 
@@ -23,7 +23,7 @@ export function ExtentPicker({ offersMapView, onClose }: Props): ReactNode {
       onSelect={(municipality) => handleSelect({ kind: 'municipality', municipality })}
       onClose={onClose}
     >
-      {offersMapView && (
+      {showsCurrentViewRow && (
         <Section title={t('prospecting.views.map')}>
           <CurrentViewRow isFlush onSelect={handleSelect} />
         </Section>

@@ -8,7 +8,7 @@ import { DividedList } from '../ui/DividedList';
 import { Section } from '../ui/Section';
 import { HazardRow } from './HazardRow';
 
-/** Hazards that need attention get a row each; the others are only named. */
+/** A group with `hasRows` renders one row per hazard; the others list only the names. */
 const GROUPS = [
   { status: 'concerned', hasRows: true },
   { status: 'notEstablished', hasRows: true },

@@ -27,9 +27,9 @@ export function CoordinatesForm(): ReactNode {
     if (degrees !== null) {
       return Math.abs(degrees) > MAX_DEGREES[axis] ? t(`search.coords.${axis}.range`) : undefined;
     }
-    // Text such as "-" or "48," is only unfinished while its field has the focus.
-    const isUnfinished = texts[axis].trim() === '' || axis === focusedAxis;
-    return isUnfinished ? undefined : t('search.coords.notANumber');
+    // Text such as "-" or "48," is incomplete, not invalid, while its field has the focus.
+    const isIncomplete = texts[axis].trim() === '' || axis === focusedAxis;
+    return isIncomplete ? undefined : t('search.coords.notANumber');
   }
 
   /** A pair entered in either field fills both. */

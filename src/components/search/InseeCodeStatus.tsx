@@ -13,7 +13,7 @@ import { Skeleton } from '../ui/Skeleton';
 
 type Props = { code: string; onSelectCode: (inseeCode: string) => void };
 
-/** Names the municipality of `code`. People often type a postcode, so it offers those matches too. */
+/** Shows the municipality of `code`. Users often type a postcode, so it lists those matches too. */
 export function InseeCodeStatus({ code, onSelectCode }: Props): ReactNode {
   const { t } = useLocalization();
   const query = useQuery({

@@ -53,8 +53,8 @@ export function ReferenceForm({ onLookUpCode, ref }: Props): ReactNode {
 
   function hasError(name: FieldName): boolean {
     const text = fields[name];
-    const isUnfinished = text === '' || (name === focusedName && text.length < MASKS[name].length);
-    return !isUnfinished && !REFERENCE_FIELD_VALIDATORS[name](text);
+    const isIncomplete = text === '' || (name === focusedName && text.length < MASKS[name].length);
+    return !isIncomplete && !REFERENCE_FIELD_VALIDATORS[name](text);
   }
 
   function getFieldProps(name: FieldName): TextFieldProps {

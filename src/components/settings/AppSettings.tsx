@@ -17,7 +17,7 @@ export function AppSettings(): ReactNode {
   const navigation = useAppNavigation();
   const updateSettings = useUpdateSettings();
   const language = useSetting('language');
-  const showHelp = useSetting('showHelp');
+  const isHelpEnabled = useSetting('showHelp');
   return (
     <Section title={t('settings.application')}>
       <RowGroup>
@@ -41,7 +41,7 @@ export function AppSettings(): ReactNode {
           iconColor="warning"
           title={t('settings.helpMessages')}
           subtitle={t('settings.helpMessagesHint')}
-          value={showHelp}
+          value={isHelpEnabled}
           onValueChange={(value) => updateSettings({ showHelp: value, shownHelpTopics: [] })}
         />
         <ClearCacheRow />

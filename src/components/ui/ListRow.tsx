@@ -11,7 +11,7 @@ export type ListRowProps = Pick<PressableProps, 'role' | 'aria-checked' | 'acces
   subtitleColor?: ColorName;
   icon?: IconName;
   iconColor?: ColorName;
-  /** A picture in place of the icon. */
+  /** Rendered when `icon` is absent. */
   leading?: ReactNode;
   /** Shown under the subtitle. */
   children?: ReactNode;

@@ -25,14 +25,14 @@ export function FilterSheet({ criteria, onClose }: Props): ReactNode {
   const { setFilters } = useCriteriaActions();
   const { dataset, extent } = criteria;
   const [draft, setDraft] = useState(() => createFilterDraft(criteria[dataset].filters, language));
-  // Messages and counts wait for a pause, since a half-typed range is often reversed.
+  // Errors and counts are debounced, since a partly typed range is often reversed.
   const debouncedDraft = useDebouncedValue(draft);
   const { filters: debouncedFilters, errors } = parseFilterDraft(debouncedDraft);
   const { rowCount, classCounts } = useFilterCounts(criteria, debouncedFilters);
-  const isSettled = draft === debouncedDraft;
+  const isDebounceElapsed = draft === debouncedDraft;
 
   function getApplyLabel(): string {
-    if (!isSettled || rowCount === null) return t('prospecting.filters.showResults');
+    if (!isDebounceElapsed || rowCount === null) return t('prospecting.filters.showResults');
     if (rowCount === 0) return t('prospecting.filters.noResults');
     return t('prospecting.filters.showCount', {
       rows: describeRowCount(dataset, rowCount, localization),
@@ -55,7 +55,7 @@ export function FilterSheet({ criteria, onClose }: Props): ReactNode {
       />
       <Button
         label={getApplyLabel()}
-        disabled={isSettled && !debouncedFilters}
+        disabled={isDebounceElapsed && !debouncedFilters}
         onPress={handleApply}
         style={styles.applyButton}
       />

@@ -1,7 +1,7 @@
 import type { EnergyClassCounts } from '../../../domain/diagnostic';
 import type { DraftErrors, FilterDraft } from '../../../domain/prospecting/filterDraft';
 
-/** What the filter sheet hands to each of its sections. */
+/** The props that the filter sheet passes to each of its sections. */
 export type FieldProps = {
   draft: FilterDraft;
   errors: DraftErrors;

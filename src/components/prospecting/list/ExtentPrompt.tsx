@@ -12,7 +12,7 @@ import { CurrentViewRow } from '../CurrentViewRow';
 
 type Props = { onChooseMunicipality: () => void };
 
-/** The first use: offers each way to choose an extent. */
+/** Lists the ways to select an extent, while the criteria have no usable one. */
 export function ExtentPrompt({ onChooseMunicipality }: Props): ReactNode {
   const { t } = useLocalization();
   const { setExtent } = useCriteriaActions();

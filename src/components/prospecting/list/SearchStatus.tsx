@@ -21,7 +21,7 @@ type Props = {
   onCloseSearch: () => void;
 };
 
-/** Says why the list has no row, and leads on. */
+/** The content of a list without rows: the state of the search, and the actions that apply. */
 export function SearchStatus({
   query,
   state,

@@ -31,9 +31,9 @@ export type ResultsCamera = {
   /** Centres `row` above the card. */
   showRow: (row: ProspectingRow) => void;
   /** Moves only when the card would hide `row`, and never zooms in. */
-  keepAboveCard: (row: ProspectingRow) => void;
+  keepRowAboveCard: (row: ProspectingRow) => void;
   /** Frames `clusterRows`, at least one zoom level closer. */
-  zoomInOn: (clusterRows: ProspectingRow[]) => void;
+  zoomToRows: (clusterRows: ProspectingRow[]) => void;
 };
 
 function getRowBounds(row: ProspectingRow): Bounds | null {
@@ -57,8 +57,8 @@ export function useResultsCamera(
   };
   const cardPadding = { ...padding, bottom: insets.bottom + maxCardHeight + CARD_MARGIN };
 
-  function frameRows(subjects: ProspectingRow[], maxZoom: number): Bounds {
-    const points = subjects.flatMap(({ position }) => position?.point ?? []);
+  function frameRows(targetRows: ProspectingRow[], maxZoom: number): Bounds {
+    const points = targetRows.flatMap(({ position }) => position?.point ?? []);
     if (points.length === 0) return stores.map.getState().visibleBounds;
     return frameBounds(getPathBounds(points), viewport, padding, maxZoom);
   }
@@ -91,18 +91,18 @@ export function useResultsCamera(
       if (bounds) moveCamera(frameBounds(bounds, viewport, cardPadding, Math.max(zoom, ROW_ZOOM)));
     },
 
-    keepAboveCard(row) {
+    keepRowAboveCard(row) {
       const bounds = getRowBounds(row);
       if (!bounds || isFramed(bounds, visibleBounds, viewport, cardPadding)) return;
       moveCamera(frameBounds(bounds, viewport, cardPadding, zoom));
     },
 
-    zoomInOn(clusterRows) {
+    zoomToRows(clusterRows) {
       // The extra half level keeps a rounded camera position from stopping just short.
       const bounds = frameRows(clusterRows, MAX_CLUSTER_ZOOM + 0.5);
       const center = getPointBounds(getBoundsCenter(bounds));
-      const isCloseEnough = getZoom(bounds, viewport.width) >= zoom + 1;
-      moveCamera(isCloseEnough ? bounds : frameBounds(center, viewport, padding, zoom + 1));
+      const isZoomIncreased = getZoom(bounds, viewport.width) >= zoom + 1;
+      moveCamera(isZoomIncreased ? bounds : frameBounds(center, viewport, padding, zoom + 1));
     },
   };
 }

@@ -35,7 +35,7 @@ export function useRowPreview(
   function openPreview(row: ProspectingRow, group: ProspectingRow[]): void {
     platform.playHaptic('selection');
     setPreview({ row, group: group.length > 1 ? group : null });
-    camera.keepAboveCard(row);
+    camera.keepRowAboveCard(row);
   }
 
   return {
@@ -54,7 +54,7 @@ export function useRowPreview(
       if (!firstRow) return;
       const isOnePoint = listRowsAtSamePoint(group, firstRow).length === group.length;
       if (isOnePoint || camera.zoom >= MAX_CLUSTER_ZOOM) openPreview(firstRow, group);
-      else camera.zoomInOn(group);
+      else camera.zoomToRows(group);
     },
   };
 }

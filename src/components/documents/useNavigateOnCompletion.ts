@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { getViewerParams } from './viewerParams';
 
 /** Opens a single document once it is ready, and goes back once every document is cancelled. */
-export function useLeaveWhenFinished(records: DocumentRecord[], areAllReady: boolean): void {
+export function useNavigateOnCompletion(records: DocumentRecord[], areAllReady: boolean): void {
   const { t } = useLocalization();
   const { documentFiles } = usePlatform();
   const navigation = useAppNavigation();
