@@ -1,9 +1,8 @@
 import type { AddressSource } from '../../src/api/addressSource';
 import type { Address, AddressLink } from '../../src/domain/address';
 import { expandBounds, isPointInBounds } from '../../src/domain/bounds';
-import type { RecordList } from '../../src/domain/collections';
 import type { Bounds } from '../../src/domain/geo';
-import { EMPTY_LIST, simulateRequest, toRecordList, type FakeContext } from './fakeContext';
+import { simulateListRequest, type FakeContext } from './fakeContext';
 
 /** An address point on the road is at most this far from its parcel. */
 const MAX_ADDRESS_OFFSET_M = 5;
@@ -23,33 +22,22 @@ export function createFakeAddressSource(context: FakeContext): AddressSource {
 
   return {
     listAddresses: (bounds, options) =>
-      simulateRequest(
-        context,
-        'addresses',
-        { getRecords: () => toRecordList(findAddresses(bounds), options), empty: EMPTY_LIST },
-        options?.signal,
-      ),
+      simulateListRequest(context, 'addresses', () => findAddresses(bounds), options),
 
     listAddressLinks: (bounds, options) =>
-      simulateRequest(
-        context,
-        'addresses',
-        { getRecords: () => toRecordList(findLinks(bounds), options), empty: EMPTY_LIST },
-        options?.signal,
-      ),
+      simulateListRequest(context, 'addresses', () => findLinks(bounds), options),
 
     listAddressesById(addressIds, bounds, signal) {
       const ids = new Set(addressIds);
-      const getRecords = (): RecordList<Address> =>
-        toRecordList(findAddresses(bounds).filter(({ id }) => ids.has(id)));
-      return simulateRequest(context, 'addresses', { getRecords, empty: EMPTY_LIST }, signal);
+      const findRecords = (): Address[] => findAddresses(bounds).filter(({ id }) => ids.has(id));
+      return simulateListRequest(context, 'addresses', findRecords, { signal });
     },
 
     listLinksByParcelId(parcelIds, bounds, signal) {
       const ids = new Set(parcelIds);
-      const getRecords = (): RecordList<AddressLink> =>
-        toRecordList(findLinks(bounds).filter(({ parcelId }) => ids.has(parcelId)));
-      return simulateRequest(context, 'addresses', { getRecords, empty: EMPTY_LIST }, signal);
+      const findRecords = (): AddressLink[] =>
+        findLinks(bounds).filter(({ parcelId }) => ids.has(parcelId));
+      return simulateListRequest(context, 'addresses', findRecords, { signal });
     },
   };
 }

@@ -49,9 +49,17 @@ export async function simulateRequest<Value>(
   return behavior === 'empty' ? replies.empty : replies.getRecords();
 }
 
-/** Applies `maxCount` as the WFS client does. */
-export function toRecordList<Item>(records: Item[], options: ListOptions = {}): RecordList<Item> {
-  const { maxCount = DEFAULT_MAX_COUNT } = options;
-  if (records.length > maxCount) throw new ResultLimitError(records.length, maxCount);
-  return { records, skippedCount: 0 };
+/** Answers a call that returns a `RecordList`. Applies `maxCount` as the WFS client does. */
+export function simulateListRequest<Item>(
+  context: FakeContext,
+  source: SourceId,
+  findRecords: () => Item[],
+  { maxCount = DEFAULT_MAX_COUNT, signal }: ListOptions = {},
+): Promise<RecordList<Item>> {
+  function getRecords(): RecordList<Item> {
+    const records = findRecords();
+    if (records.length > maxCount) throw new ResultLimitError(records.length, maxCount);
+    return { records, skippedCount: 0 };
+  }
+  return simulateRequest(context, source, { getRecords, empty: EMPTY_LIST }, signal);
 }

@@ -1,5 +1,4 @@
 import type { DiagnosticArea, DiagnosticSource } from '../../src/api/diagnosticSource';
-import type { RecordList } from '../../src/domain/collections';
 import type { Diagnostic, EnergyClassCounts } from '../../src/domain/diagnostic';
 import { isDateInBounds, resolveDateRange } from '../../src/domain/prospecting/dateRange';
 import {
@@ -9,7 +8,7 @@ import {
 } from '../../src/domain/prospecting/filters';
 import { isPointInExtent } from '../../src/domain/prospecting/searchExtent';
 import { createDiagnostics } from '../fixtures/diagnostics';
-import { EMPTY_LIST, simulateRequest, toRecordList, type FakeContext } from './fakeContext';
+import { simulateListRequest, simulateRequest, type FakeContext } from './fakeContext';
 
 const ZERO_COUNTS: EnergyClassCounts = { A: 0, B: 0, C: 0, D: 0, E: 0, F: 0, G: 0 };
 
@@ -56,15 +55,7 @@ export function createFakeDiagnosticSource(context: FakeContext): DiagnosticSour
       return simulateRequest(context, 'diagnostics', { getRecords, empty: ZERO_COUNTS });
     },
 
-    listDiagnostics(area, filters, options) {
-      const getRecords = (): RecordList<Diagnostic> =>
-        toRecordList(findDiagnostics(area, filters), options);
-      return simulateRequest(
-        context,
-        'diagnostics',
-        { getRecords, empty: EMPTY_LIST },
-        options.signal,
-      );
-    },
+    listDiagnostics: (area, filters, options) =>
+      simulateListRequest(context, 'diagnostics', () => findDiagnostics(area, filters), options),
   };
 }

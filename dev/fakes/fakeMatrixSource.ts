@@ -3,12 +3,12 @@ import { createLocalities, createSubdivisions } from '../fixtures/matrix';
 import { simulateRequest, type FakeContext } from './fakeContext';
 
 export function createFakeMatrixSource(context: FakeContext): MatrixSource {
-  function simulateList<Item>(getRecords: () => Item[]): Promise<Item[]> {
+  function simulateArray<Item>(getRecords: () => Item[]): Promise<Item[]> {
     return simulateRequest(context, 'cadastre', { getRecords, empty: [] });
   }
 
   return {
-    listLocalities: () => simulateList(() => createLocalities(context.fixture)),
-    listSubdivisions: (parcel) => simulateList(() => createSubdivisions(parcel)),
+    listLocalities: () => simulateArray(() => createLocalities(context.fixture)),
+    listSubdivisions: (parcel) => simulateArray(() => createSubdivisions(parcel)),
   };
 }

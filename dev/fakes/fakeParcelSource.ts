@@ -7,7 +7,7 @@ import type { Bounds } from '../../src/domain/geo';
 import type { Parcel } from '../../src/domain/parcel';
 import { hasAreaRange, isAreaInRange, type AreaRange } from '../../src/domain/prospecting/filters';
 import { getExtentBounds, type SearchExtent } from '../../src/domain/prospecting/searchExtent';
-import { EMPTY_LIST, simulateRequest, toRecordList, type FakeContext } from './fakeContext';
+import { EMPTY_LIST, simulateListRequest, simulateRequest, type FakeContext } from './fakeContext';
 
 const EDITION_DATE = '2026-07-01';
 
@@ -51,12 +51,7 @@ export function createFakeParcelSource(context: FakeContext): ParcelSource {
     },
 
     listParcelsInBounds: (bounds, options) =>
-      simulateRequest(
-        context,
-        'cadastre',
-        { getRecords: () => toRecordList(findParcels(bounds), options), empty: EMPTY_LIST },
-        options?.signal,
-      ),
+      simulateListRequest(context, 'cadastre', () => findParcels(bounds), options),
 
     listParcelsByNumber(references, signal) {
       function getRecords(): RecordList<Parcel> {
@@ -70,16 +65,8 @@ export function createFakeParcelSource(context: FakeContext): ParcelSource {
       return simulateRequest(context, 'cadastre', { getRecords, empty: EMPTY_LIST }, signal);
     },
 
-    listParcels(extent, areaRange, options) {
-      const getRecords = (): RecordList<Parcel> =>
-        toRecordList(findCandidates(extent, areaRange), options);
-      return simulateRequest(
-        context,
-        'cadastre',
-        { getRecords, empty: EMPTY_LIST },
-        options?.signal,
-      );
-    },
+    listParcels: (extent, areaRange, options) =>
+      simulateListRequest(context, 'cadastre', () => findCandidates(extent, areaRange), options),
 
     countParcels(extent, areaRange) {
       function getRecords(): ParcelCounts {
@@ -97,20 +84,13 @@ export function createFakeParcelSource(context: FakeContext): ParcelSource {
     },
 
     listSections(bounds, signal) {
-      const getRecords = (): RecordList<Parcel> =>
-        toRecordList(
-          deduplicateByKey(findParcels(bounds), ({ prefix, section }) => prefix + section),
-        );
-      return simulateRequest(context, 'cadastre', { getRecords, empty: EMPTY_LIST }, signal);
+      const findRecords = (): Parcel[] =>
+        deduplicateByKey(findParcels(bounds), ({ prefix, section }) => prefix + section);
+      return simulateListRequest(context, 'cadastre', findRecords, { signal });
     },
 
     listBuildings: (bounds, options) =>
-      simulateRequest(
-        context,
-        'cadastre',
-        { getRecords: () => toRecordList(findBuildings(bounds), options), empty: EMPTY_LIST },
-        options?.signal,
-      ),
+      simulateListRequest(context, 'cadastre', () => findBuildings(bounds), options),
 
     fetchEditionDate: (_parcel, signal) =>
       simulateRequest<string | null>(

@@ -1,7 +1,7 @@
 import type { PermitSource } from '../../src/api/permitSource';
 import type { Permit } from '../../src/domain/permit';
 import { createPermits } from '../fixtures/permits';
-import { EMPTY_LIST, simulateRequest, toRecordList, type FakeContext } from './fakeContext';
+import { simulateListRequest, simulateRequest, type FakeContext } from './fakeContext';
 
 /** Applies no filter but the commune, which `PermitSource` allows. */
 export function createFakePermitSource(context: FakeContext): PermitSource {
@@ -22,11 +22,6 @@ export function createFakePermitSource(context: FakeContext): PermitSource {
       ),
 
     listPermitRecords: (communeCodes, _filters, signal) =>
-      simulateRequest(
-        context,
-        'permits',
-        { getRecords: () => toRecordList(findPermits(communeCodes)), empty: EMPTY_LIST },
-        signal,
-      ),
+      simulateListRequest(context, 'permits', () => findPermits(communeCodes), { signal }),
   };
 }

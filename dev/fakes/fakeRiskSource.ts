@@ -11,7 +11,7 @@ export function createFakeRiskSource(context: FakeContext): RiskSource {
     return simulateRequest<Value | null>(context, 'risks', { getRecords, empty: null });
   }
 
-  function simulateList<Item>(getRecords: () => Item[]): Promise<Item[]> {
+  function simulateArray<Item>(getRecords: () => Item[]): Promise<Item[]> {
     return simulateRequest(context, 'risks', { getRecords, empty: [] });
   }
 
@@ -19,7 +19,7 @@ export function createFakeRiskSource(context: FakeContext): RiskSource {
     fetchSummary: (point) => simulateValue(() => createRiskSummary(context.fixture, point)),
 
     async listPreventionPlans(point, family) {
-      const plans = await simulateList(() =>
+      const plans = await simulateArray(() =>
         family === 'natural' ? createNaturalPreventionPlans(context.fixture, point) : [],
       );
       return { plans, totalCount: plans.length };
@@ -28,6 +28,6 @@ export function createFakeRiskSource(context: FakeContext): RiskSource {
     fetchClayLevel: () => simulateValue(() => 'moderate'),
     fetchSeismicZone: () => simulateValue(() => 2),
     fetchRadonCategory: () => simulateValue(() => 1),
-    listDisasterOrders: () => simulateList(createDisasterOrders),
+    listDisasterOrders: () => simulateArray(createDisasterOrders),
   };
 }

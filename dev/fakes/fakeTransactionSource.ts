@@ -3,7 +3,7 @@ import { deduplicateByKey } from '../../src/domain/collections';
 import type { Bounds } from '../../src/domain/geo';
 import { formatSectionId, type CadastralSection } from '../../src/domain/transaction';
 import { createSectionRows } from '../fixtures/transactions';
-import { EMPTY_LIST, simulateRequest, toRecordList, type FakeContext } from './fakeContext';
+import { simulateListRequest, simulateRequest, type FakeContext } from './fakeContext';
 
 export function createFakeTransactionSource(context: FakeContext): TransactionSource {
   function findSections(bounds: Bounds): CadastralSection[] {
@@ -16,9 +16,8 @@ export function createFakeTransactionSource(context: FakeContext): TransactionSo
       simulateRequest(context, 'cadastre', { getRecords: () => findSections(bounds), empty: [] }),
 
     listSectionRows: (section) =>
-      simulateRequest(context, 'transactions', {
-        getRecords: () => toRecordList(createSectionRows(context.fixture, section)),
-        empty: EMPTY_LIST,
-      }),
+      simulateListRequest(context, 'transactions', () =>
+        createSectionRows(context.fixture, section),
+      ),
   };
 }

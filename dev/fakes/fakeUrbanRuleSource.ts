@@ -9,7 +9,7 @@ import {
 import { simulateRequest, type FakeContext } from './fakeContext';
 
 export function createFakeUrbanRuleSource(context: FakeContext): UrbanRuleSource {
-  function simulateList<Item>(getRecords: () => Item[]): Promise<Item[]> {
+  function simulateArray<Item>(getRecords: () => Item[]): Promise<Item[]> {
     return simulateRequest(context, 'urbanPlan', { getRecords, empty: [] });
   }
 
@@ -24,10 +24,10 @@ export function createFakeUrbanRuleSource(context: FakeContext): UrbanRuleSource
         },
         signal,
       ),
-    listPlans: () => simulateList(() => createUrbanPlans(context.fixture)),
+    listPlans: () => simulateArray(() => createUrbanPlans(context.fixture)),
     listPrescriptions: (geometry) =>
-      simulateList(() => createPrescriptions(context.fixture, geometry)),
-    listEasements: (geometry) => simulateList(() => createEasements(context.fixture, geometry)),
-    listPreemptionAreas: () => simulateList(() => createPreemptionAreas(context.fixture)),
+      simulateArray(() => createPrescriptions(context.fixture, geometry)),
+    listEasements: (geometry) => simulateArray(() => createEasements(context.fixture, geometry)),
+    listPreemptionAreas: () => simulateArray(() => createPreemptionAreas(context.fixture)),
   };
 }

@@ -3,7 +3,7 @@ import { areBoundsOverlapping, getGeometryBounds } from '../../src/domain/bounds
 import type { Bounds } from '../../src/domain/geo';
 import type { Zone } from '../../src/domain/zone';
 import { REGULATION_FILE_NAME } from '../fixtures/zones';
-import { EMPTY_LIST, simulateRequest, toRecordList, type FakeContext } from './fakeContext';
+import { simulateListRequest, type FakeContext } from './fakeContext';
 
 export function createFakeZoneSource(context: FakeContext): ZoneSource {
   function findZones(bounds: Bounds): Zone[] {
@@ -15,20 +15,9 @@ export function createFakeZoneSource(context: FakeContext): ZoneSource {
 
   return {
     listZones: (bounds, options) =>
-      simulateRequest(
-        context,
-        'urbanPlan',
-        { getRecords: () => toRecordList(findZones(bounds), options), empty: EMPTY_LIST },
-        options?.signal,
-      ),
+      simulateListRequest(context, 'urbanPlan', () => findZones(bounds), options),
 
     /** Valmery has a PLU, and so no sector of a carte communale. */
-    listSectors: (_bounds, options) =>
-      simulateRequest(
-        context,
-        'urbanPlan',
-        { getRecords: () => EMPTY_LIST, empty: EMPTY_LIST },
-        options?.signal,
-      ),
+    listSectors: (_bounds, options) => simulateListRequest(context, 'urbanPlan', () => [], options),
   };
 }

@@ -4,20 +4,14 @@ import {
   SELECTABLE_SCALES,
   type ScaleChoice,
 } from '../../src/domain/documentRecord';
-import type { Parcel } from '../../src/domain/parcel';
-import {
-  formatParcelId,
-  parseParcelReference,
-  type ParcelReference,
-} from '../../src/domain/parcelReference';
-import type { Services } from '../../src/services/createServices';
-import { getParcelsByNumberQuery } from '../../src/services/parcels/parcelQueries';
+import { formatParcelId, parseParcelReference } from '../../src/domain/parcelReference';
+import { fetchParcel } from '../../src/services/documents/loadCurrentDocument';
 import { runWithLiveServices } from './liveServices';
 import { waitForDocuments } from './waitForDocuments';
 
 export const DOCUMENTS_USAGE = 'documents --parcel ID --output-directory DIR [--scale 1000]';
 
-type Options = { reference: ParcelReference; outputDirectory: string; scale: ScaleChoice };
+type Options = { parcelId: string; outputDirectory: string; scale: ScaleChoice };
 
 function parseOptions(args: string[]): Options {
   const { values } = parseArgs({
@@ -39,23 +33,16 @@ function parseOptions(args: string[]): Options {
   if (!scale) {
     throw new Error(`--scale must be one of ${scales.join(', ')}, received "${values.scale}"`);
   }
-  return { reference, outputDirectory, scale };
-}
-
-async function fetchParcel(services: Services, reference: ParcelReference): Promise<Parcel> {
-  const parcelId = formatParcelId(reference);
-  const query = getParcelsByNumberQuery(services, reference);
-  const parcel = (await services.queryClient.fetchQuery(query)).find(({ id }) => id === parcelId);
-  if (!parcel) throw new Error(`Parcel ${parcelId} was not found in the cadastre`);
-  return parcel;
+  return { parcelId: formatParcelId(reference), outputDirectory, scale };
 }
 
 /** Writes one PDF per document type. When some fail, writes the others and then rejects. */
 export async function runDocumentsCommand(args: string[]): Promise<void> {
-  const { reference, outputDirectory, scale } = parseOptions(args);
+  const { parcelId, outputDirectory, scale } = parseOptions(args);
   await runWithLiveServices(async ({ services, copyFile }) => {
     const { documents, stores } = services;
-    const parcel = await fetchParcel(services, reference);
+    const parcel = await fetchParcel(services, parcelId);
+    if (!parcel) throw new Error(`Parcel ${parcelId} was not found in the cadastre`);
     await documents.generateDocuments({ parcel, types: DOCUMENT_TYPES, scale, shapeIds: [] });
     await waitForDocuments(documents);
 

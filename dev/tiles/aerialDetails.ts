@@ -69,9 +69,9 @@ const drawHedge: PlotPainter = (canvas, { landUse, parcel }, random) => {
 
 const drawGardenTrees: PlotPainter = (canvas, { landUse, parcel, center }, random) => {
   const ring = parcel.geometry.coordinates[0]?.[0] ?? [];
-  const length = random.nextInteger(0, MAX_TREE_COUNTS[landUse] ?? 0);
+  const treeCount = random.nextInteger(0, MAX_TREE_COUNTS[landUse] ?? 0);
   const isMeadow = landUse === 'meadow';
-  return Array.from({ length }, () => {
+  return Array.from({ length: treeCount }, () => {
     const ratio = random.nextFloat(isMeadow ? 0.8 : 0.2, 0.92);
     const position = interpolatePosition([center.lon, center.lat], random.pickItem(ring), ratio);
     return drawRandomTree(canvas, toLatLon(position), isMeadow ? 6.5 : 3.6, random);

@@ -54,9 +54,9 @@ function createCellPatches(column: number, row: number): Patch[] {
     interpolatePosition(isTransposed ? east : north, end, ratio);
 
   const landUse = chooseLandUse(column, row);
-  const length = landUse === 'wood' ? 1 : 2 + Math.floor(3 * hashNumbers(column, row, 5));
-  return Array.from({ length }, (_, index) => {
-    const [from, to] = [index / length, (index + 1) / length];
+  const patchCount = landUse === 'wood' ? 1 : 2 + Math.floor(3 * hashNumbers(column, row, 5));
+  return Array.from({ length: patchCount }, (_, index) => {
+    const [from, to] = [index / patchCount, (index + 1) / patchCount];
     const ring = [getFront(from), getFront(to), getBack(to), getBack(from), getFront(from)];
     return {
       landUse,
@@ -66,18 +66,14 @@ function createCellPatches(column: number, row: number): Patch[] {
   });
 }
 
-/** Returns the visible part of an endless patchwork of fields, meadows and woods. */
+/** Returns the visible part of an unbounded grid of fields, meadows and woods. */
 export function listCountrysidePatches(canvas: Canvas): Patch[] {
   const { west, south, east, north } = canvas.bounds;
   const patches: Patch[] = [];
-  const [firstRow, lastRow] = [
-    Math.floor(south / CELL_LAT) - MAX_DISPLACEMENT,
-    north / CELL_LAT + MAX_DISPLACEMENT,
-  ];
-  const [firstColumn, lastColumn] = [
-    Math.floor(west / CELL_LON) - MAX_DISPLACEMENT,
-    east / CELL_LON + MAX_DISPLACEMENT,
-  ];
+  const firstRow = Math.floor(south / CELL_LAT) - MAX_DISPLACEMENT;
+  const lastRow = north / CELL_LAT + MAX_DISPLACEMENT;
+  const firstColumn = Math.floor(west / CELL_LON) - MAX_DISPLACEMENT;
+  const lastColumn = east / CELL_LON + MAX_DISPLACEMENT;
   for (let row = firstRow; row <= lastRow; row++) {
     for (let column = firstColumn; column <= lastColumn; column++) {
       patches.push(...createCellPatches(column, row));

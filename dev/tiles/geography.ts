@@ -1,4 +1,4 @@
-/** Approximate landmarks, which only give bearings on the map of France. */
+/** Approximate positions of the features that the map of France shows at low zoom. */
 import type { Position } from '../../src/domain/geo';
 import { interpolatePosition } from '../fixtures/grid';
 

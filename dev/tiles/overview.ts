@@ -46,7 +46,7 @@ export function drawMountainAreas(canvas: Canvas, color: string): string {
   ).join('');
 }
 
-/** The land as seen from orbit. */
+/** Draws the land cover and the relief of the satellite layer at low zoom. */
 export function drawTerrain(canvas: Canvas): string {
   return [
     drawNoise(canvas, 'lowland', 12, LOWLAND_FILTER),

@@ -14,7 +14,7 @@ const SEA = { deepColor: '#12304b', shallowColor: '#2f7088' };
 const VERGE_COLOR = '#737c54';
 const MIN_TEXTURE_ZOOM = 14;
 const MIN_FURROW_ZOOM = 16;
-/** A farmer sows several adjacent parcels alike. */
+/** Consecutive parcels of one field have the same colour. */
 const PARCELS_PER_FIELD = 7;
 
 const GROUND_COLORS: Record<LandUse, string[]> = {
@@ -107,7 +107,7 @@ function drawWays(canvas: Canvas, fixture: Fixture): string {
   ].join('');
 }
 
-function drawAerialView(canvas: Canvas, fixture: Fixture): string[] {
+function drawLocalView(canvas: Canvas, fixture: Fixture): string[] {
   const plots = fixture.findPlots(canvas.paddedBounds);
   // A filter over a print image would be embedded in the PDF as a bitmap of several megabytes.
   const hasGrain = canvas.widthPx === TILE_SIZE_PX && canvas.zoom >= MIN_TEXTURE_ZOOM;
@@ -123,7 +123,7 @@ function drawAerialView(canvas: Canvas, fixture: Fixture): string[] {
   ];
 }
 
-function drawOrbitalView(canvas: Canvas): string[] {
+function drawCountryView(canvas: Canvas): string[] {
   return [
     drawTerrain(canvas),
     drawMajorRivers(canvas, '#4a7d96'),
@@ -132,7 +132,7 @@ function drawOrbitalView(canvas: Canvas): string[] {
 }
 
 export function drawSatellite(canvas: Canvas, fixture: Fixture): string {
-  const land = isOverview(canvas) ? drawOrbitalView(canvas) : drawAerialView(canvas, fixture);
+  const land = isOverview(canvas) ? drawCountryView(canvas) : drawLocalView(canvas, fixture);
   return (
     drawLandAndSea(canvas, SEA, land) +
     drawPlaceNames(canvas, { color: '#fff', haloColor: '#0c1829b3' })
