@@ -3,8 +3,7 @@ import type { ProviderBaseUrls } from '../../src/config/providers';
 import type { Platform } from '../../src/platform/platform';
 import { createFakeSources } from '../fakes/createFakeSources';
 import type { FakeContext } from '../fakes/fakeContext';
-import { createFixture, getPlot } from '../fixtures/createFixture';
-import { PARCEL_IDS } from '../fixtures/parcelIds';
+import { createFixture, getSamplePlot } from '../fixtures/createFixture';
 import { BrowserDatePicker } from './platform/BrowserDatePicker';
 import { createBrowserDevice } from './platform/browserDevice';
 import { LeafletMapView, moveMap, projectPoint } from './platform/LeafletMapView';
@@ -28,7 +27,7 @@ async function createLiveSources(isOnline: () => boolean): Promise<Sources> {
 export async function createPreview(query: URLSearchParams): Promise<Preview> {
   const scenario = parseScenario(query.get('scenario'));
   const fixture = createFixture();
-  const point = getPlot(fixture, PARCEL_IDS.sample).center;
+  const point = getSamplePlot(fixture).center;
   const fakes: FakeContext = {
     fixture,
     behaviors: getScenarioBehaviors(scenario),
@@ -51,17 +50,22 @@ export async function createPreview(query: URLSearchParams): Promise<Preview> {
   });
   if (scenario === 'offline') device.setOnline(false);
 
+  const sources =
+    scenario === 'live' ? await createLiveSources(fakes.isOnline) : createFakeSources(fakes);
   return {
-    sources:
-      scenario === 'live' ? await createLiveSources(fakes.isOnline) : createFakeSources(fakes),
+    sources,
     platform: {
       ...device,
-      MapView: (props) => <LeafletMapView {...props} readFile={device.readFile} />,
+      MapView:
+        scenario === 'no-map-key'
+          ? null
+          : (props) => <LeafletMapView {...props} readFile={device.readFile} />,
       PdfView: (props) => <PdfJsView {...props} readFile={device.readFile} />,
       DatePicker: BrowserDatePicker,
     },
     handle: {
       fakes,
+      sources,
       device,
       projectPoint,
       moveMap,

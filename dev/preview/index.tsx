@@ -7,7 +7,7 @@ import { createPreview } from './createPreview';
 import { DesktopPage } from './DesktopPage';
 import { PhoneSafeArea } from './PhoneSafeArea';
 
-const MAX_PHONE_WIDTH = 500;
+const MAX_PHONE_WIDTH_PX = 500;
 
 async function startApp(): Promise<void> {
   // BottomSheetTextInput calls this method, which react-native-web lacks.
@@ -28,5 +28,5 @@ async function startApp(): Promise<void> {
   ));
 }
 
-if (window.innerWidth > MAX_PHONE_WIDTH) registerRootComponent(DesktopPage);
+if (window.innerWidth > MAX_PHONE_WIDTH_PX) registerRootComponent(DesktopPage);
 else void startApp();

@@ -10,9 +10,13 @@ export const SCENARIOS = [
   'empty',
   'location-denied',
   'tile-failure',
+  'no-map-key',
   'live',
 ] as const;
 export type Scenario = (typeof SCENARIOS)[number];
+
+/** The scenarios in which the data sources return no record. */
+export const FAULT_SCENARIOS: Scenario[] = ['empty', 'timeout', 'http-error'];
 
 const SCENARIO_BEHAVIORS: Partial<Record<Scenario, FakeBehavior>> = {
   timeout: 'timeout',

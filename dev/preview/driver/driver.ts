@@ -27,7 +27,6 @@ type Role = Parameters<Page['getByRole']>[0];
 
 export type Driver = {
   page: Page;
-  language: Language;
   t: TFunction;
   fixture: Fixture;
   /** A string matches the start of the accessible name. `role` defaults to `button`. */
@@ -49,18 +48,20 @@ export type Driver = {
   /** Replaces every behaviour: `{}` restores the records. */
   setBehaviors(behaviors: FakeContext['behaviors']): Promise<void>;
   setFailingBaseMaps(baseMaps: BaseMap[]): Promise<void>;
-  /** The latency starts at 0. A long one holds a loading state. */
+  /** The latency starts at 0. */
   setLatency(latencyMs: number): Promise<void>;
+  /** Keeps every later request pending, so that loading states stay visible. */
+  suspendRequests(): Promise<void>;
   setOnline(isOnline: boolean): Promise<void>;
   setLocationResult(result: LocationResult): Promise<void>;
-  readClipboard(): Promise<string>;
   /** Returns the file that `startDownload` shares or saves. */
   readDownload(startDownload: () => Promise<void>): Promise<{ fileName: string; bytes: Buffer }>;
   /** Waits for the PDF viewer, and returns its file. */
   readOpenPdf(): Promise<Buffer>;
 };
 
-const PARCEL_ZOOM = 18;
+export const PARCEL_ZOOM = 18;
+const SUSPENDED_LATENCY_MS = 600_000;
 const fixture = createFixture();
 const i18n = createI18n();
 
@@ -91,7 +92,6 @@ export function createDriver(page: Page, language: Language): Driver {
 
   const driver: Driver = {
     page,
-    language,
     t,
     fixture,
     press: async (name, role = 'button') => (await findControl(name, role)).click(),
@@ -103,7 +103,11 @@ export function createDriver(page: Page, language: Language): Driver {
         .fill(text),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     waitUntilIdle: () => waitUntilIdle(page),
-    waitForStartup: () => page.locator('.leaflet-container').waitFor(),
+    waitForStartup: () =>
+      page
+        .locator('.leaflet-container')
+        .or(page.getByText(t('map.unavailable.title')))
+        .waitFor(),
 
     async restart() {
       await page.reload();
@@ -149,11 +153,11 @@ export function createDriver(page: Page, language: Language): Driver {
     setBehaviors: (behaviors) => updateFakes({ behaviors }),
     setFailingBaseMaps: (failingBaseMaps) => updateFakes({ failingBaseMaps }),
     setLatency: (latencyMs) => updateFakes({ latencyMs }),
+    suspendRequests: () => driver.setLatency(SUSPENDED_LATENCY_MS),
     setOnline: (isOnline) =>
       page.evaluate((value) => window.arpentPreview.device.setOnline(value), isOnline),
     setLocationResult: (result) =>
       page.evaluate((value) => window.arpentPreview.setLocationResult(value), result),
-    readClipboard: () => page.evaluate(() => navigator.clipboard.readText()),
 
     async readDownload(startDownload) {
       const [download] = await Promise.all([page.waitForEvent('download'), startDownload()]);

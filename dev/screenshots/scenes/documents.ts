@@ -2,10 +2,10 @@ import { subHours } from 'date-fns/subHours';
 import { DOCUMENT_TYPES, type DocumentRecord } from '../../../src/domain/documentRecord';
 import { NEIGHBOR_MUNICIPALITIES, VALMERY } from '../../fixtures/municipalities';
 import { PARCEL_IDS } from '../../fixtures/parcelIds';
-import { SAMPLE_SHAPES, submitAllTypes } from '../documentSteps';
+import { generateAllTypes, submitAllTypes } from '../documentSteps';
+import { SAMPLE_SHAPES } from '../sampleShapes';
 import type { Scene } from '../scene';
 
-const LOADING_LATENCY_MS = 60_000;
 /** In French, the entry of the urban documents starts with the same word. */
 const HISTORY_MENU_ENTRY = /^Documents(?! d’urbanisme)/;
 
@@ -42,8 +42,7 @@ function buildSourceFailureScene(behavior: 'timeout' | 'refusal'): Scene {
         Object.fromEntries(FAILING_SOURCES.map((source) => [source, behavior])),
       );
       await app.selectSampleParcel();
-      await app.press(app.t('parcel.generateDocument'));
-      await submitAllTypes(app);
+      await generateAllTypes(app);
       await app.waitForText(app.t('documents.progress.titles.failed'));
       await app.capture(name);
     },
@@ -77,8 +76,7 @@ export const scenes: Scene[] = [
       await app.capture('documents-empty');
       await app.press(app.t('documents.noParcel.action'));
       await app.selectParcel(PARCEL_IDS.withTwelveAddresses);
-      await app.press(app.t('parcel.generateDocument'));
-      await submitAllTypes(app);
+      await generateAllTypes(app);
       await app.waitForText(app.t('documents.progress.titles.ready'));
       await app.press(app.t('documents.progress.backToMap'));
       await app.openMenuEntry(HISTORY_MENU_ENTRY);
@@ -102,7 +100,7 @@ export const scenes: Scene[] = [
       await submitAllTypes(app);
       await app.waitForText(app.t('documents.progress.titles.failed'));
       await app.capture('documents-failed');
-      await app.setLatency(LOADING_LATENCY_MS);
+      await app.suspendRequests();
       await app.press(app.t('documents.progress.retryAll'));
       await app.capture('documents-progress');
     },
@@ -113,6 +111,20 @@ export const scenes: Scene[] = [
     async run(app) {
       await app.openMenuEntry(HISTORY_MENU_ENTRY);
       await app.capture('documents-long-history');
+    },
+  },
+  {
+    name: 'documents-viewer-error',
+    async run(app) {
+      await app.page.evaluate(() => {
+        window.arpentPreview.device.pdfRenderer.renderPdf = async () =>
+          new TextEncoder().encode('%PDF-1.4 truncated');
+      });
+      await app.selectSampleParcel();
+      await app.press(app.t('parcel.generateDocument'));
+      await app.press(app.t('documents.generate.submit', { count: 1 }));
+      await app.waitForText(app.t('common.viewer.failedTitle'));
+      await app.capture('documents-viewer-error');
     },
   },
 ];

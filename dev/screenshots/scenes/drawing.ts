@@ -1,6 +1,6 @@
 import type { Scene, SceneDriver } from '../scene';
 
-/** Each point is a share of the screen's width and height. */
+/** Each point is a fraction of the screen's width and height. */
 type ScreenPath = [x: number, y: number][];
 
 const FIELD_OUTLINE: ScreenPath = [

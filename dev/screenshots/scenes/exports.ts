@@ -7,7 +7,6 @@ import { createFixture } from '../../fixtures/createFixture';
 import { NEIGHBOR_MUNICIPALITIES } from '../../fixtures/municipalities';
 import type { Scene, SceneDriver } from '../scene';
 
-const LOADING_LATENCY_MS = 60_000;
 const extent: SearchExtent = { kind: 'municipality', municipality: createFixture().municipality };
 
 const QUERIES = {
@@ -53,6 +52,10 @@ function buildRecords(queries: ProspectingQuery[]): ExportRecord[] {
   }));
 }
 
+function openHistory(app: SceneDriver): Promise<void> {
+  return app.openMenuEntry(app.t('exports.history.title'));
+}
+
 async function rerunFromHistory(app: SceneDriver, dataset: Dataset): Promise<void> {
   const name = app.t(`prospectingData.shortDatasets.${dataset}`);
   await app.press(app.t('exports.history.rerun', { name }));
@@ -78,7 +81,7 @@ function buildPreviewScene(dataset: Dataset): Scene {
     name,
     stores: { exports: buildRecords([QUERIES[dataset]]) },
     async run(app) {
-      await app.openMenuEntry(app.t('exports.history.title'));
+      await openHistory(app);
       await rerunFromHistory(app, dataset);
       await app.waitForText(app.t('exports.columns.postcode'));
       await app.capture(`${name}-preview`);
@@ -103,7 +106,7 @@ export const scenes: Scene[] = [
   {
     name: 'exports-empty',
     async run(app) {
-      await app.openMenuEntry(app.t('exports.history.title'));
+      await openHistory(app);
       await app.capture('exports-empty');
     },
   },
@@ -137,7 +140,7 @@ export const scenes: Scene[] = [
     name: 'exports-failures',
     stores: { exports: buildRecords([QUERIES.empty, QUERIES.overLimit]) },
     async run(app) {
-      await app.openMenuEntry(app.t('exports.history.title'));
+      await openHistory(app);
       await app.capture('exports-missing-rows');
       await rerunFromHistory(app, 'parcels');
       await app.waitForText(app.t('exports.rerun.overLimit.title'));
@@ -156,9 +159,25 @@ export const scenes: Scene[] = [
       await app.waitForText(app.t('exports.rerun.empty.title'));
       await app.capture('exports-no-results');
       await app.press(app.t('common.close'));
-      await app.setLatency(LOADING_LATENCY_MS);
+      await app.suspendRequests();
       await app.press(app.t('exports.rerun.action'));
       await app.capture('exports-progress');
+    },
+  },
+  {
+    name: 'exports-read-error',
+    stores: { exports: buildRecords([QUERIES.permits]) },
+    async run(app) {
+      await openHistory(app);
+      await app.page.evaluate(() => {
+        const files = window.arpentPreview.device.documentFiles;
+        // The files exist, but cannot be read.
+        files.getSize = async () => 1;
+        files.readText = () => Promise.reject(new Error('Injected read failure'));
+      });
+      await app.press(app.t('prospectingData.shortDatasets.permits'));
+      await app.waitForText(app.t('common.retry'));
+      await app.capture('exports-read-error');
     },
   },
 ];

@@ -82,4 +82,25 @@ export const scenes: Scene[] = [
       await app.capture('map-offline');
     },
   },
+  {
+    name: 'map-no-key',
+    scenario: 'no-map-key',
+    async run(app) {
+      await app.capture('map-no-key');
+    },
+  },
+  {
+    name: 'map-crash',
+    async run(app) {
+      await app.page.evaluate(() => {
+        window.arpentPreview.sources.tiles.getTileUrlTemplate = () => {
+          throw new Error('Injected render failure');
+        };
+      });
+      // The map reads its tile URLs while it renders a new zoom level.
+      await app.moveMap(app.fixture.municipality.center, 17);
+      await app.waitForText(app.t('common.crash.title'));
+      await app.capture('map-crash');
+    },
+  },
 ];

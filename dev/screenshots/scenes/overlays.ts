@@ -1,18 +1,16 @@
 import type { LatLon } from '../../../src/domain/geo';
 import { isPointInGeometry } from '../../../src/domain/geometry';
-import { getPlot } from '../../fixtures/createFixture';
+import { getSamplePlot } from '../../fixtures/createFixture';
 import { createDroneZones } from '../../fixtures/droneZones';
 import type { Fixture } from '../../fixtures/fixture';
-import { PARCEL_IDS } from '../../fixtures/parcelIds';
+import { FAULT_SCENARIOS } from '../../preview/scenarios';
 import type { Scene, SceneDriver } from '../scene';
 
-const LOADING_LATENCY_MS = 60_000;
-const FAULT_SCENARIOS = ['empty', 'timeout', 'http-error'] as const;
 const URBAN_PLAN_SETTINGS = { overlays: { plu: true, drone: false, rpg: false } };
 const POPOVER_SETTINGS = { overlays: { plu: false, drone: true, rpg: true } };
 
 function getTownPoint(fixture: Fixture): LatLon {
-  return getPlot(fixture, PARCEL_IDS.sample).center;
+  return getSamplePlot(fixture).center;
 }
 
 /** Returns a point of a field that lies in a drone zone. */
@@ -72,7 +70,7 @@ export const scenes: Scene[] = [
       await openPopover(app, getTownPoint(app.fixture));
       await app.capture('popover-town');
       await app.page.mouse.click(2, 2);
-      await app.setLatency(LOADING_LATENCY_MS);
+      await app.suspendRequests();
       await openPopover(app, app.fixture.municipality.center);
       await app.capture('popover-loading');
     },
@@ -92,7 +90,7 @@ export const scenes: Scene[] = [
     async run(app) {
       await openZoneSheet(app);
       await app.capture('zone-sheet');
-      await app.setLatency(LOADING_LATENCY_MS);
+      await app.suspendRequests();
       await app.tapMap(app.fixture.municipality.center);
       await app.capture('zone-sheet-loading');
     },

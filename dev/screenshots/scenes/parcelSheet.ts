@@ -1,9 +1,8 @@
-import { getPlot } from '../../fixtures/createFixture';
+import { getSamplePlot } from '../../fixtures/createFixture';
 import { PARCEL_IDS } from '../../fixtures/parcelIds';
+import { PARCEL_ZOOM } from '../../preview/driver/driver';
+import { FAULT_SCENARIOS } from '../../preview/scenarios';
 import type { Scene, SceneDriver } from '../scene';
-
-const PARCEL_ZOOM = 18;
-const PENDING_LATENCY_MS = 600_000;
 
 /** Drags the sheet by its title to the top of the screen. */
 async function expandSheet(app: SceneDriver): Promise<void> {
@@ -28,11 +27,11 @@ async function captureRisks(app: SceneDriver, name: string): Promise<void> {
 
 /** Loads the parcels around the sample, so that selecting it needs no request. */
 async function preloadParcels(app: SceneDriver): Promise<void> {
-  await app.moveMap(getPlot(app.fixture, PARCEL_IDS.sample).center, PARCEL_ZOOM);
+  await app.moveMap(getSamplePlot(app.fixture).center, PARCEL_ZOOM);
   await app.page.waitForFunction(() => window.arpentPreview.fakes.requestLog.includes('cadastre'));
 }
 
-const failureScenes = (['empty', 'timeout', 'http-error'] as const).map((scenario): Scene => ({
+const faultScenes = FAULT_SCENARIOS.map((scenario): Scene => ({
   name: `sheet-${scenario}`,
   scenario,
   async run(app) {
@@ -65,12 +64,12 @@ export const scenes: Scene[] = [
       await app.capture('sheet-flats-all');
     },
   },
-  ...failureScenes,
+  ...faultScenes,
   {
     name: 'sheet-loading',
     async run(app) {
       await preloadParcels(app);
-      await app.setLatency(PENDING_LATENCY_MS);
+      await app.suspendRequests();
       await captureSheet(app, 'sheet-loading');
     },
   },

@@ -1,6 +1,7 @@
 import { DOCUMENT_TYPES, type DocumentType } from '../../../src/domain/documentRecord';
 import { PARCEL_IDS } from '../../fixtures/parcelIds';
-import { SAMPLE_SHAPES, submitAllTypes } from '../documentSteps';
+import { generateAllTypes } from '../documentSteps';
+import { SAMPLE_SHAPES } from '../sampleShapes';
 import type { Scene, SceneDriver } from '../scene';
 
 async function captureDocuments(
@@ -22,8 +23,7 @@ export const scenes: Scene[] = [
     stores: { shapes: SAMPLE_SHAPES },
     async run(app) {
       await app.selectSampleParcel();
-      await app.press(app.t('parcel.generateDocument'));
-      await submitAllTypes(app);
+      await generateAllTypes(app);
       await app.press(app.t('documents.shapesAlert.include'));
       await captureDocuments(app, 'pdf-satellite');
     },
@@ -33,8 +33,7 @@ export const scenes: Scene[] = [
     settings: { defaultBaseMap: 'plan', areaUnit: 'ft2', lengthUnit: 'ft' },
     async run(app) {
       await app.selectParcel(PARCEL_IDS.withTwelveAddresses);
-      await app.press(app.t('parcel.generateDocument'));
-      await submitAllTypes(app);
+      await generateAllTypes(app);
       await captureDocuments(app, 'pdf-plan');
     },
   },
@@ -44,8 +43,7 @@ export const scenes: Scene[] = [
     settings: { defaultBaseMap: 'plan' },
     async run(app) {
       await app.selectParcel(PARCEL_IDS.withHole);
-      await app.press(app.t('parcel.generateDocument'));
-      await submitAllTypes(app);
+      await generateAllTypes(app);
       await captureDocuments(app, 'pdf-empty', ['urbanPlan', 'risk', 'landValue', 'matrix']);
     },
   },
@@ -59,8 +57,7 @@ export const scenes: Scene[] = [
       // The sheet loads the zoning and the hazards, without which the extracts fail.
       await app.waitUntilIdle();
       await app.setBehaviors({ ...behaviors, risks: 'refusal', urbanPlan: 'refusal' });
-      await app.press(app.t('parcel.generateDocument'));
-      await submitAllTypes(app);
+      await generateAllTypes(app);
       await captureDocuments(app, 'pdf-not-verified', ['urbanPlan', 'risk', 'matrix']);
     },
   },

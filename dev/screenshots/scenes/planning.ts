@@ -2,8 +2,6 @@ import type { DownloadProgress } from '../../../src/platform/fileSystem';
 import { NEIGHBOR_MUNICIPALITIES, VALMERY } from '../../fixtures/municipalities';
 import type { Scene, SceneDriver } from '../scene';
 
-const LOADING_LATENCY_MS = 60_000;
-
 async function chooseMunicipality(app: SceneDriver, name: string): Promise<void> {
   await app.openMenuEntry(app.t('planningDocuments.title'));
   await app.press(app.t('planningDocuments.chooseMunicipality'));
@@ -59,7 +57,7 @@ export const scenes: Scene[] = [
       await app.setBehaviors({ urbanPlan: 'refusal' });
       await app.press(app.t('common.retry'));
       await app.capture('planning-refusal');
-      await app.setLatency(LOADING_LATENCY_MS);
+      await app.suspendRequests();
       await app.press(app.t('common.retry'));
       await app.capture('planning-loading');
     },

@@ -1,21 +1,16 @@
-import {
-  DEFAULT_PROSPECTING_CRITERIA,
-  updateListSettings,
-} from '../../../src/domain/prospecting/criteria';
 import type { ProspectingFilters } from '../../../src/domain/prospecting/filters';
 import type { Preset } from '../../../src/domain/prospecting/presets';
 import type { Dataset } from '../../../src/domain/prospecting/query';
 import { NEIGHBOR_MUNICIPALITIES, VALMERY } from '../../fixtures/municipalities';
+import { buildMunicipalityCriteria } from '../../fixtures/prospectingCriteria';
 import type { Scene, SceneDriver } from '../scene';
 
-const LOADING_LATENCY_MS = 60_000;
+const MAX_SCROLL_COUNT = 40;
 
 function buildStores(dataset: Dataset, filters: ProspectingFilters = {}): Scene['stores'] {
   const { postcode, ...identity } = VALMERY;
   const municipality = { ...identity, postcodes: [postcode], bounds: null };
-  const extent = { kind: 'municipality', municipality } as const;
-  const criteria = { ...DEFAULT_PROSPECTING_CRITERIA, dataset, extent };
-  return { prospecting: updateListSettings(criteria, { filters }) };
+  return { prospecting: buildMunicipalityCriteria(dataset, municipality, filters) };
 }
 
 function openProspecting(app: SceneDriver): Promise<void> {
@@ -40,7 +35,11 @@ async function searchRows(app: SceneDriver, text: string): Promise<void> {
 async function pressRow(app: SceneDriver, text: string): Promise<void> {
   const row = app.page.getByRole('button').filter({ hasText: text }).first();
   await app.page.mouse.move(160, 480);
-  for (let scrollCount = 0; scrollCount < 40 && (await row.count()) === 0; scrollCount++) {
+  for (
+    let scrollCount = 0;
+    scrollCount < MAX_SCROLL_COUNT && (await row.count()) === 0;
+    scrollCount++
+  ) {
     await app.page.mouse.wheel(0, 500);
     await app.waitUntilIdle();
   }
@@ -172,11 +171,24 @@ export const scenes: Scene[] = [
       await app.setOnline(true);
       await app.waitForText(app.t('prospecting.states.noZoning.removeFilter'));
       await app.capture('prospecting-no-zoning');
-      await app.setLatency(LOADING_LATENCY_MS);
+      await app.suspendRequests();
       await app.press(app.t('prospecting.states.noZoning.removeFilter'));
       await app.capture('prospecting-loading');
       await app.press(app.t('common.cancel'));
       await app.capture('prospecting-cancelled');
+    },
+  },
+  {
+    name: 'prospecting-map-moved',
+    async run(app) {
+      await app.moveMap(VALMERY.center, 18);
+      await openProspecting(app);
+      await app.press(app.t('prospecting.extent.currentView'));
+      await app.press(app.t('common.back'));
+      await app.moveMap(VALMERY.center, 17);
+      await openProspecting(app);
+      await app.waitForText(app.t('prospecting.extent.mapMoved'));
+      await app.capture('prospecting-map-moved');
     },
   },
 ];

@@ -1,7 +1,7 @@
 import type { Scene, SceneDriver } from '../scene';
 
-/** Outlasts the debounce delay of the search fields. */
-const TYPING_PAUSE_MS = 500;
+/** Exceeds the debounce delay of the search fields. */
+const DEBOUNCE_WAIT_MS = 500;
 
 async function openSearch(
   app: SceneDriver,
@@ -17,7 +17,7 @@ async function captureAfterTyping(
   name: string,
 ): Promise<void> {
   await app.fill(field.label, field.text);
-  await app.page.waitForTimeout(TYPING_PAUSE_MS);
+  await app.page.waitForTimeout(DEBOUNCE_WAIT_MS);
   await app.capture(name);
 }
 
@@ -34,7 +34,7 @@ export const scenes: Scene[] = [
         await captureAfterTyping(app, { label, text: `rue ${behavior}` }, `search-${behavior}`);
       }
       await captureAfterTyping(app, { label, text: '10999 ab 123' }, 'search-pasted-reference');
-      await app.setLatency(60_000);
+      await app.suspendRequests();
       await captureAfterTyping(app, { label, text: 'chemin' }, 'search-loading');
       await app.setOnline(false);
       await app.capture('search-offline');
