@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import type { Locator } from 'playwright-core';
+import type { Driver } from '../dev/preview/driver/driver';
+import { searchSampleAddress } from './support/searchSampleAddress';
 import { testApp } from './support/testApp';
 
 const SWIPE_STEP_PX = 15;
@@ -19,16 +21,26 @@ async function swipeLeft(row: Locator): Promise<void> {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
+/** Returns the PDF, once it is open in the viewer. */
+async function generateCadastralPlan(app: Driver): Promise<Buffer> {
+  await app.selectSampleParcel();
+  await app.press('Generate document');
+  await app.press('Generate 1 document');
+  return app.readOpenPdf();
+}
+
+async function readOpenPdfText(app: Driver): Promise<string> {
+  return execFileSync('pdftotext', ['-', '-'], { input: await app.readOpenPdf() }).toString();
+}
+
 testApp('an address search leads to the opened cadastral plan of its parcel', async (app) => {
-  await app.openMenuEntry('Search');
-  await app.fill('Address or municipality', '14 rue des tilleuls');
-  await app.press('14 Rue des Tilleuls');
+  await searchSampleAddress(app);
   await app.press('Generate document');
   await app.press('1:1,000', 'radio');
   await app.press('Generate 1 document');
   await app.waitForText('Page 1 of 1');
 
-  const text = execFileSync('pdftotext', ['-', '-'], { input: await app.readOpenPdf() }).toString();
+  const text = await readOpenPdfText(app);
 
   assert.match(text, /Cadastral plan/);
   assert.match(text, /Parcel AB 123 · 14 Rue des Tilleuls/);
@@ -36,10 +48,7 @@ testApp('an address search leads to the opened cadastral plan of its parcel', as
 });
 
 testApp('a document is shared from the history after a restart', async (app) => {
-  await app.selectSampleParcel();
-  await app.press('Generate document');
-  await app.press('Generate 1 document');
-  const expectedBytes = await app.readOpenPdf();
+  const expectedBytes = await generateCadastralPlan(app);
   await app.restart();
   await app.openMenuEntry('Documents');
 
@@ -50,10 +59,7 @@ testApp('a document is shared from the history after a restart', async (app) => 
 });
 
 testApp('a swipe reveals the button that deletes a document', async (app) => {
-  await app.selectSampleParcel();
-  await app.press('Generate document');
-  await app.press('Generate 1 document');
-  await app.readOpenPdf();
+  await generateCadastralPlan(app);
   await app.restart();
   await app.openMenuEntry('Documents');
   await app.waitUntilIdle();
@@ -73,7 +79,7 @@ testApp('all six documents are generated together and listed', async (app) => {
   await app.waitForText('6 of 6 ready');
   await app.press('Land value notice');
 
-  const text = execFileSync('pdftotext', ['-', '-'], { input: await app.readOpenPdf() }).toString();
+  const text = await readOpenPdfText(app);
 
   assert.match(text, /Sales within 500\sm/);
 });

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
+import { searchSampleAddress } from './support/searchSampleAddress';
 import { testApp } from './support/testApp';
 
 testApp('an address search opens the sheet of its parcel', async (app) => {
-  await app.openMenuEntry('Search');
-  await app.fill('Address or municipality', '14 rue des tilleuls');
-  await app.press('14 Rue des Tilleuls');
+  await searchSampleAddress(app);
 
   const title = await app.page.getByRole('heading', { name: /^Parcel / }).textContent();
 

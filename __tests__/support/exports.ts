@@ -31,7 +31,9 @@ export async function buildExportRequest(
   { query = QUERIES.permits, searchText = '', ...overrides }: Partial<ExportRequest> = {},
 ): Promise<ExportRequest> {
   const result = await runProspectingQuery(services, query);
-  if (result.status !== 'ready') throw new Error(`result.status is "${result.status}"`);
+  if (result.status !== 'ready') {
+    throw new Error(`result.status must be ready, received "${result.status}"`);
+  }
   return {
     query,
     searchText,

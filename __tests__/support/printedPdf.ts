@@ -3,7 +3,8 @@ import type { Browser } from 'playwright-core';
 import { launchChromium, printPdf } from '../../dev/chromium';
 import type { PrintJob } from '../../src/platform/device';
 
-const MM_PER_POINT = 25.4 / 72;
+const MM_PER_INCH = 25.4;
+const MM_PER_POINT = MM_PER_INCH / 72;
 const PIXELS_PER_MM = 10;
 
 /** Keeps one Chromium open for the calling test file, and returns its print function. */
@@ -40,7 +41,11 @@ export function readWordBoxes(pdf: Uint8Array) {
 
 /** Rasterizes the first page, and returns the position in millimetres of each pixel of `hexColor`. */
 export function findColorPositions(pdf: Uint8Array, hexColor: string) {
-  const ppm = runPoppler('pdftoppm', ['-r', String(25.4 * PIXELS_PER_MM), '-l', '1', '-'], pdf);
+  const ppm = runPoppler(
+    'pdftoppm',
+    ['-r', String(MM_PER_INCH * PIXELS_PER_MM), '-l', '1', '-'],
+    pdf,
+  );
   const [header, width] = /^P6\s(\d+)\s\d+\s255\s/.exec(ppm.toString('latin1', 0, 32));
   const expectedValue = parseInt(hexColor.slice(1), 16);
   const positions: { x: number; y: number }[] = [];

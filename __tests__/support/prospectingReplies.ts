@@ -125,8 +125,8 @@ export function buildGeocoderMatch({ point = offsetPoint(5, 5), ...overrides } =
   };
 }
 
-export function getCqlFilter({ params, body }: ReceivedRequest): string {
-  return params.CQL_FILTER ?? new URLSearchParams(body).get('cql_filter');
+export function getCqlFilter({ params }: ReceivedRequest): string {
+  return params.CQL_FILTER;
 }
 
 /** Reads a batch geocoder request with Node's multipart parser. */

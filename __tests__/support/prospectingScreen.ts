@@ -1,8 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import {
-  DEFAULT_PROSPECTING_CRITERIA,
-  updateListSettings,
-} from '../../src/domain/prospecting/criteria';
+import { buildMunicipalityCriteria } from '../../dev/fixtures/prospectingCriteria';
 import type { ProspectingFilters } from '../../src/domain/prospecting/filters';
 import type { Dataset } from '../../src/domain/prospecting/query';
 import { openMenuEntry, press, renderApp, typeText } from './renderApp';
@@ -15,9 +12,8 @@ export async function renderWithCriteria(
   options: TestOptions = {},
 ) {
   const { services, device } = await startTestServices(options);
-  const extent = { kind: 'municipality', municipality: fixture.municipality } as const;
   await services.stores.prospecting.update(() =>
-    updateListSettings({ ...DEFAULT_PROSPECTING_CRITERIA, dataset, extent }, { filters }),
+    buildMunicipalityCriteria(dataset, fixture.municipality, filters),
   );
   return renderApp({ ...options, device });
 }

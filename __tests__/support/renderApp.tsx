@@ -9,7 +9,7 @@ import { createTestEnvironment, samplePlot, type TestOptions } from './testEnvir
 
 function TestMapView(props: MapViewProps) {
   return (
-    <View testID="map" {...{ mapProps: () => props }}>
+    <View testID="map" {...{ getProps: () => props }}>
       {props.markers.map((marker) => (
         <Pressable key={marker.id} onPress={marker.onPress}>
           {marker.content}
@@ -36,7 +36,7 @@ export async function renderApp(options: TestOptions & { views?: Partial<Platfor
 
 /** Returns the props of the visible map. */
 export function getMapProps(): MapViewProps {
-  return screen.getByTestId('map').props.mapProps();
+  return screen.getByTestId('map').props.getProps();
 }
 
 /** Waits for the control, presses its topmost match, and lets the promises that it starts settle. */

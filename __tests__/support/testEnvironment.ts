@@ -1,15 +1,13 @@
 import { createFakeSources } from '../../dev/fakes/createFakeSources';
 import type { FakeContext } from '../../dev/fakes/fakeContext';
 import { createMemoryDevice, type MemoryDevice } from '../../dev/fakes/memoryDevice';
-import { createFixture } from '../../dev/fixtures/createFixture';
+import { createFixture, getSamplePlot } from '../../dev/fixtures/createFixture';
 import { createServices, startServices } from '../../src/services/createServices';
 
 export const fixture = createFixture();
 
 /** Parcel AB 123, a house with one address. */
-export const samplePlot = fixture.plots.find(
-  ({ parcel }) => parcel.section === 'AB' && parcel.number === '0123',
-);
+export const samplePlot = getSamplePlot(fixture);
 
 export type TestOptions = {
   /** Pass the device of an earlier launch to simulate a restart. */
