@@ -65,23 +65,22 @@ it('resumes the loops that are queued behind a cancelled one', async () => {
 });
 
 describe('after a fake clock has discarded its timers', () => {
-  function runLoopWithDiscardedTimers(itemCount: number): Promise<number[]> {
+  async function startLoopAndDiscardTimers(itemCount: number): Promise<void> {
     jest.useFakeTimers({ doNotFake: ['Date'] });
-    const loop = runLoop(itemCount);
+    void runLoop(itemCount);
+    // Includes a timer that the loop sets in a microtask.
+    await Promise.resolve();
     jest.useRealTimers();
-    return loop;
   }
 
   it('completes a later loop', async () => {
-    const suspendedLoop = runLoopWithDiscardedTimers(10);
+    await startLoopAndDiscardTimers(4);
 
-    const [results] = await Promise.all([runLoop(10), suspendedLoop]);
-
-    expect(results).toHaveLength(10);
+    expect(await runLoop(10)).toHaveLength(10);
   });
 
   it('still yields once the date has moved back', async () => {
-    await runLoopWithDiscardedTimers(1);
+    await startLoopAndDiscardTimers(1);
     nowMs -= 60_000;
 
     expect(await findLongestBlock(() => runLoop(20))).toBeLessThan(100);
