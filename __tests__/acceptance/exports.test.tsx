@@ -4,7 +4,7 @@ import { listFilePaths, readCsv } from '../support/exports';
 import { openMenuEntry, press, renderApp, typeText } from '../support/renderApp';
 import { fixture } from '../support/testEnvironment';
 
-it('11. exporting the PD permits of a municipality saves a CSV with the rows of the list, each with an address', async () => {
+it('11. Exporting the PD permits of a municipality saves a CSV with the rows of the list, each with an address', async () => {
   const expectedCount = createPermits(fixture).filter(({ kind }) => kind === 'PD').length;
   const { device } = await renderApp();
   await openMenuEntry(/Prospecting/);

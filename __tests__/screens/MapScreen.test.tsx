@@ -7,8 +7,8 @@ import { isPointInGeometry } from '../../src/domain/geometry';
 import { getMapProps, panMapTo, press, renderApp, selectPlot, tapMap } from '../support/renderApp';
 import { fixture, samplePlot } from '../support/testEnvironment';
 
-describe('a tap', () => {
-  it('says that a road has no parcel', async () => {
+describe('a tap on the map', () => {
+  it('reports that a road has no parcel', async () => {
     const roadPoint = findRoadPoint(fixture);
     await renderApp();
     await panMapTo(roadPoint);

@@ -12,7 +12,7 @@ async function openSearch(tabName, options) {
   return environment;
 }
 
-function findSampleSheet() {
+function findSampleParcelHeading() {
   return screen.findByRole('heading', { name: 'Parcel AB 123' });
 }
 
@@ -23,7 +23,7 @@ describe('Address', () => {
     await typeText('Address or municipality', '14 rue des tilleuls');
     await press(/^14 Rue des Tilleuls/);
 
-    expect(await findSampleSheet()).toBeOnTheScreen();
+    expect(await findSampleParcelHeading()).toBeOnTheScreen();
   });
 
   it('opens the best match when submitted before the suggestions appear', async () => {
@@ -32,10 +32,10 @@ describe('Address', () => {
 
     fireEvent(screen.getByLabelText('Address or municipality'), 'submitEditing');
 
-    expect(await findSampleSheet()).toBeOnTheScreen();
+    expect(await findSampleParcelHeading()).toBeOnTheScreen();
   });
 
-  it('says that a pasted reference starts with a postcode', async () => {
+  it('reports that a pasted reference starts with a postcode', async () => {
     await openSearch('Address');
 
     await typeText('Address or municipality', '10510 AB 123');
@@ -51,7 +51,7 @@ describe('Address', () => {
     await typeText('Address or municipality', `${inseeCode} AB 123`);
     await press(/Open this parcel reference/);
 
-    expect(await findSampleSheet()).toBeOnTheScreen();
+    expect(await findSampleParcelHeading()).toBeOnTheScreen();
   });
 
   it('recognises a pasted reference', async () => {
@@ -60,7 +60,7 @@ describe('Address', () => {
     await typeText('Address or municipality', `${inseeCode}-000-ab-0123`);
     await press(/Open this parcel reference/);
 
-    expect(await findSampleSheet()).toBeOnTheScreen();
+    expect(await findSampleParcelHeading()).toBeOnTheScreen();
   });
 
   it('offers to swap a pasted pair that is outside France', async () => {
@@ -74,7 +74,7 @@ describe('Address', () => {
     expect(getBoundsCenter(getMapProps().targetBounds).lat).toBeCloseTo(47.2, 3);
   });
 
-  it('says when nothing matches', async () => {
+  it('shows a notice when no address matches', async () => {
     await openSearch('Address', { behaviors: { geocoder: 'empty' } });
 
     await typeText('Address or municipality', 'rue des tilleuls');
@@ -102,7 +102,7 @@ describe('Coordinates', () => {
     await typeText('Longitude', samplePlot.center.lon.toFixed(6).replace('.', ','));
     await press('Search');
 
-    expect(await findSampleSheet()).toBeOnTheScreen();
+    expect(await findSampleParcelHeading()).toBeOnTheScreen();
   });
 
   it('fills both fields from a pasted pair', async () => {
@@ -151,7 +151,7 @@ describe('Reference', () => {
     expect(screen.getByLabelText('INSEE code')).toHaveDisplayValue(inseeCode);
   });
 
-  it('says that an unknown parcel is not found', async () => {
+  it('reports that an unknown parcel is not found', async () => {
     await openSearch('Reference');
 
     await typeText('INSEE code', `${inseeCode} QQ 9999`);
@@ -175,7 +175,7 @@ describe('recent searches', () => {
 
     await press(/^Parcel AB 123/);
 
-    expect(await findSampleSheet()).toBeOnTheScreen();
+    expect(await findSampleParcelHeading()).toBeOnTheScreen();
   });
 
   it('can be cleared', async () => {

@@ -96,7 +96,7 @@ describe('the shapes list', () => {
     return environment;
   }
 
-  it('survives a restart', async () => {
+  it('persists across a restart', async () => {
     const { device } = await openListWithOneShape();
     screen.unmount();
 

@@ -7,10 +7,10 @@ import { injectStorageFailure } from '../support/storageFailures';
 import { startTestServices } from '../support/testEnvironment';
 
 const EXPORT_NAME = 'Diagnostics · Valmery (10510)';
-const EXPORT_ROW = /Class G/;
+const EXPORT_ROW_NAME = /Class G/;
 
 /** The export lacks the two newest diagnostics of its query. */
-async function saveEarlierExport(overrides: Partial<ExportRequest> = {}) {
+async function saveOutdatedExport(overrides: Partial<ExportRequest> = {}) {
   const { services, device } = await startTestServices();
   const request = await buildExportRequest(services, { query: QUERIES.diagnostics, ...overrides });
   const record = await services.exports.createExport({ ...request, rows: request.rows.slice(2) });
@@ -50,17 +50,17 @@ it('reports a failed write in the export sheet, and exports on Retry', async () 
 });
 
 it('previews an export offline, mounting only the visible rows', async () => {
-  const { device, record } = await saveEarlierExport();
+  const { device, record } = await saveOutdatedExport();
   device.setOnline(false);
   await openSavedExports({ device });
 
-  await press(EXPORT_ROW);
+  await press(EXPORT_ROW_NAME);
 
   expect((await screen.findAllByText('ADEME')).length).toBeLessThan(record.rowCount / 2);
 });
 
 it('shares the CSV from the list', async () => {
-  const { device, record } = await saveEarlierExport();
+  const { device, record } = await saveOutdatedExport();
   await openSavedExports({ device });
 
   await press(`Share ${EXPORT_NAME}`);
@@ -71,10 +71,10 @@ it('shares the CSV from the list', async () => {
 });
 
 it('saves the PDF list from its viewer', async () => {
-  const { device } = await saveEarlierExport({ includesPdf: true });
+  const { device } = await saveOutdatedExport({ includesPdf: true });
   await openSavedExports({ device });
 
-  await press(EXPORT_ROW);
+  await press(EXPORT_ROW_NAME);
   await press('PDF list');
   await press('Save');
 
@@ -84,7 +84,7 @@ it('saves the PDF list from its viewer', async () => {
 });
 
 it('deletes an export and its files without swiping, after a confirmation', async () => {
-  const { device } = await saveEarlierExport({ includesPdf: true });
+  const { device } = await saveOutdatedExport({ includesPdf: true });
   await openSavedExports({ device });
 
   await press('Delete exports');
@@ -96,9 +96,9 @@ it('deletes an export and its files without swiping, after a confirmation', asyn
 });
 
 it('counts and marks the new rows after Run again', async () => {
-  await openSavedExports(await saveEarlierExport());
+  await openSavedExports(await saveOutdatedExport());
 
-  await press(EXPORT_ROW);
+  await press(EXPORT_ROW_NAME);
   await press('Run again');
   await press('Show');
 
@@ -106,8 +106,8 @@ it('counts and marks the new rows after Run again', async () => {
   expect(await screen.findAllByText('ADEME')).toHaveLength(2);
 });
 
-it('says that a file is missing, and offers to run the export again', async () => {
-  const { device, record } = await saveEarlierExport();
+it('reports that a file is missing, and offers to run the export again', async () => {
+  const { device, record } = await saveOutdatedExport();
   await device.documentFiles.deleteFile(record.filePath);
   await openSavedExports({ device });
   expect(await screen.findByText('File missing from this device')).toBeVisible();
@@ -118,10 +118,10 @@ it('says that a file is missing, and offers to run the export again', async () =
 });
 
 it('requires a connection to run again, and succeeds on Retry', async () => {
-  const { device } = await saveEarlierExport();
+  const { device } = await saveOutdatedExport();
   device.setOnline(false);
   await openSavedExports({ device });
-  await press(EXPORT_ROW);
+  await press(EXPORT_ROW_NAME);
   await press('Run again');
   expect(await screen.findByRole('heading', { name: 'Connection required' })).toBeVisible();
 
@@ -132,29 +132,29 @@ it('requires a connection to run again, and succeeds on Retry', async () => {
 });
 
 it('closes the progress of Run again on Cancel', async () => {
-  const { device } = await saveEarlierExport({ includesPdf: true });
+  const { device } = await saveOutdatedExport({ includesPdf: true });
   const { renderPdf } = device.pdfRenderer;
-  let finishPrinting: (() => void) | undefined;
+  let resolveRenderPdf: (() => void) | undefined;
   device.pdfRenderer.renderPdf = (job) =>
-    new Promise((resolve) => (finishPrinting = () => resolve(renderPdf(job))));
+    new Promise((resolve) => (resolveRenderPdf = () => resolve(renderPdf(job))));
   const expectedPaths = listFilePaths(device);
   await openSavedExports({ device });
-  await press(EXPORT_ROW);
+  await press(EXPORT_ROW_NAME);
   await press('Run again');
-  await waitFor(() => expect(finishPrinting).toBeDefined());
+  await waitFor(() => expect(resolveRenderPdf).toBeDefined());
   await screen.findByRole('button', { name: 'Cancel', disabled: false });
 
   await press('Cancel');
-  await act(async () => finishPrinting?.());
+  await act(async () => resolveRenderPdf?.());
 
   expect(screen.queryByText('Updating the list')).toBeNull();
   expect(listFilePaths(device)).toEqual(expectedPaths);
 });
 
 it('opens the query in Prospecting when Run again finds nothing', async () => {
-  const { fakes } = await openSavedExports(await saveEarlierExport());
+  const { fakes } = await openSavedExports(await saveOutdatedExport());
   fakes.behaviors = { diagnostics: 'empty' };
-  await press(EXPORT_ROW);
+  await press(EXPORT_ROW_NAME);
   await press('Run again');
 
   await press('Edit the search');

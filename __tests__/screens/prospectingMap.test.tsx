@@ -24,7 +24,7 @@ async function previewRow(searchText: string) {
   await pressFirstRow();
 }
 
-function getLonSpan() {
+function getLonSpanDegrees() {
   const { east, west } = getMapProps().targetBounds;
   return east - west;
 }
@@ -56,11 +56,11 @@ describe('prospecting map view', () => {
   it('zooms in on a tapped cluster', async () => {
     await openProspecting('diagnostics');
     await press('Map', 'radio');
-    const initialSpan = getLonSpan();
+    const initialSpanDegrees = getLonSpanDegrees();
 
     await act(async () => getMapProps().markers[0].onPress());
 
-    expect(getLonSpan()).toBeLessThan(initialSpan / 1.9);
+    expect(getLonSpanDegrees()).toBeLessThan(initialSpanDegrees / 1.9);
   });
 
   it('reaches every diagnostic of one building from its marker', async () => {
@@ -129,7 +129,7 @@ describe('prospecting map view', () => {
     expect(getMapProps().polygons).toEqual([]);
   });
 
-  it('says that a row has no position', async () => {
+  it('reports that a row has no position', async () => {
     await openProspecting('permits');
 
     await previewRow(dividedParcelPermits.find(({ street }) => street === '').id);

@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
-import { getPlot } from '../../../dev/fixtures/createFixture';
-import { PARCEL_IDS } from '../../../dev/fixtures/parcelIds';
-import { press, renderApp, selectPlot } from '../../support/renderApp';
-import { fixture } from '../../support/testEnvironment';
+import { getPlot } from '../../dev/fixtures/createFixture';
+import { PARCEL_IDS } from '../../dev/fixtures/parcelIds';
+import { press, renderApp, selectPlot } from '../support/renderApp';
+import { fixture } from '../support/testEnvironment';
 
 function getRisksTile() {
   return within(screen.getByRole('button', { name: 'Risks' }));
