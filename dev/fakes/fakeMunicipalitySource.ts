@@ -1,9 +1,6 @@
 import type { MunicipalitySource } from '../../src/api/municipalitySource';
-import { isPointInBounds } from '../../src/domain/bounds';
-import type { LatLon } from '../../src/domain/geo';
 import type { Municipality } from '../../src/domain/municipality';
 import { createTextMatcher, normalizeText } from '../../src/domain/text';
-import { isPointInFrance } from '../fixtures/countries';
 import type { Fixture } from '../fixtures/fixture';
 import { NEIGHBOR_MUNICIPALITIES } from '../fixtures/municipalities';
 import { simulateRequest, type FakeContext } from './fakeContext';
@@ -23,26 +20,12 @@ export function createFakeMunicipalitySource(context: FakeContext): Municipality
     );
   }
 
-  /** One neighbour stands for the rest of France. */
-  function findByPoint(point: LatLon): Municipality | null {
-    const municipality = listMunicipalities().find(({ bounds }) => isPointInBounds(point, bounds));
-    return municipality ?? (isPointInFrance(point) ? NEIGHBOR_MUNICIPALITIES.samePostcode : null);
-  }
-
   return {
     searchMunicipalities: (text, signal) =>
       simulateRequest(
         context,
         'municipalities',
         { getRecords: () => findByText(text), empty: [] },
-        signal,
-      ),
-
-    findMunicipalityAt: (point, signal) =>
-      simulateRequest(
-        context,
-        'municipalities',
-        { getRecords: () => findByPoint(point), empty: null },
         signal,
       ),
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { getGeometryBounds } from '../domain/bounds';
 import { deduplicateByKey } from '../domain/collections';
-import { toLatLon, type LatLon } from '../domain/geo';
+import { toLatLon } from '../domain/geo';
 import { isInseeCode } from '../domain/inseeCode';
 import type { Municipality } from '../domain/municipality';
 import type { ApiClients } from './apiClients';
@@ -14,8 +14,6 @@ export type MunicipalitySource = {
    * returns the municipality with that INSEE code first, then those with that postcode.
    */
   searchMunicipalities(text: string, signal?: AbortSignal): Promise<Municipality[]>;
-  /** Returns the commune (never an arrondissement) that contains `point`; null outside France. */
-  findMunicipalityAt(point: LatLon, signal?: AbortSignal): Promise<Municipality | null>;
   /** Returns the INSEE codes that the commune, or the communes merged into it, had before. */
   listFormerCodes(inseeCode: string, signal?: AbortSignal): Promise<string[]>;
 };
@@ -95,12 +93,6 @@ export function createMunicipalitySource({ http }: ApiClients): MunicipalitySour
         listMunicipalities({ codePostal: code, limit: String(POSTCODE_RESULT_COUNT) }, signal),
       ]);
       return deduplicateByKey(matches.flat(), (municipality) => municipality.inseeCode);
-    },
-
-    async findMunicipalityAt({ lat, lon }, signal) {
-      const params = { lat: lat.toFixed(6), lon: lon.toFixed(6), type: 'commune-actuelle' };
-      const [municipality] = await listMunicipalities(params, signal);
-      return municipality ?? null;
     },
 
     async listFormerCodes(inseeCode, signal) {

@@ -1,7 +1,7 @@
 import type { Query } from './query';
 import type { ServiceContext } from './serviceContext';
 
-/** The cadastre is published quarterly, and addresses change as slowly. */
+/** The cadastre is published quarterly. */
 const DEFAULT_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Increment when the type of a cached value changes; older files are then evicted unread. */
@@ -17,7 +17,7 @@ export function createCachedQuery<Data>(
   { fileCache, queryClient }: ServiceContext,
   queryKey: (string | number)[],
   fetchData: () => Promise<Data>,
-  maxAgeMs = DEFAULT_MAX_AGE_MS,
+  { maxAgeMs } = { maxAgeMs: DEFAULT_MAX_AGE_MS },
 ): Query<Data> {
   const cacheKey = `data-v${CACHE_VERSION}/${queryKey.join('-')}.json`;
 

@@ -21,7 +21,8 @@ const VIEWPORTS: Record<Language, { width: number; height: number }> = {
   en: { width: 320, height: 640 },
 };
 
-const ACTION_TIMEOUT_MS = 30_000;
+/** Printing six documents on a busy machine can take over 30 s. */
+const ACTION_TIMEOUT_MS = 90_000;
 
 /**
  * Opens a fresh install in its own browser context, runs `runSteps`, and closes it. Rejects when

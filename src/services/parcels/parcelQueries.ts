@@ -50,11 +50,14 @@ export function getCurrentAddressesQuery(
   };
 }
 
+/** A cached list is always refreshed: it can date from a failure of the link layer. */
 export function getParcelAddressesQuery(
   context: ServiceContext,
   parcel: Parcel,
 ): Query<ParcelAddresses> {
-  return createCachedQuery(context, ['parcelAddresses', parcel.id], () =>
-    context.queryClient.fetchQuery(getCurrentAddressesQuery(context, parcel)),
-  );
+  const fetchAddresses = (): Promise<ParcelAddresses> =>
+    context.queryClient.fetchQuery(getCurrentAddressesQuery(context, parcel));
+  return createCachedQuery(context, ['parcelAddresses', parcel.id], fetchAddresses, {
+    maxAgeMs: 0,
+  });
 }

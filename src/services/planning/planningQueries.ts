@@ -4,9 +4,6 @@ import { createCachedQuery } from '../cachedQuery';
 import type { Query } from '../query';
 import type { ServiceContext } from '../serviceContext';
 
-/** A plan can be replaced on any day, so a cached list is always refreshed. */
-const MAX_AGE_MS = 0;
-
 /** The list is kept in the file cache, so that downloaded files stay reachable offline. */
 export function getMunicipalityPlanningQuery(
   context: ServiceContext,
@@ -21,10 +18,8 @@ export function getMunicipalityPlanningQuery(
     return { status: isUnderNationalRules ? 'nationalRules' : 'nothingPublished' };
   }
 
-  return createCachedQuery(
-    context,
-    ['planning', municipality.inseeCode],
-    fetchPlanning,
-    MAX_AGE_MS,
-  );
+  // A plan can be replaced on any day.
+  return createCachedQuery(context, ['planning', municipality.inseeCode], fetchPlanning, {
+    maxAgeMs: 0,
+  });
 }
