@@ -39,7 +39,10 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupNative.ts'],
+      setupFilesAfterEnv: [
+        '<rootDir>/__tests__/support/setupCleanup.ts',
+        '<rootDir>/__tests__/support/setupNative.ts',
+      ],
       transformIgnorePatterns,
       fakeTimers,
     },

@@ -148,7 +148,7 @@ export async function composeProspectingList(
     footer: {
       sources: [{ name: t(`prospectingData.sources.${dataset}`) }],
       retrievedAt: list.retrievedAt,
-      disclaimer: t(`prospectingData.blindSpots.${dataset}`),
+      disclaimer: t(`prospectingData.limitations.${dataset}`),
     },
   };
 }

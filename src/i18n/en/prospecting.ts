@@ -3,7 +3,7 @@ export const prospecting = {
   subtitle: 'Filtered lists to export',
   export_one: 'Export {{count, integer}} row',
   export_other: 'Export {{count, integer}} rows',
-  source: 'Source: {{source}}. {{blindSpot}}',
+  source: 'Source: {{source}}. {{limitation}}',
   sourceLines: {
     parcels: 'Cadastre: recent buildings may be missing',
     diagnostics: 'ADEME: old electric F and G may rate better',

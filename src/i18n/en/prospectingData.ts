@@ -14,7 +14,7 @@ export const prospectingData = {
     diagnostics: 'ADEME',
     permits: 'SDES, Sitadel',
   },
-  blindSpots: {
+  limitations: {
     parcels: 'Recent buildings may be missing. A parcel in two zones shows the one at its centre.',
     diagnostics:
       'Diagnostics since July 2021. Older F and G classes of electrically heated homes may have improved.',

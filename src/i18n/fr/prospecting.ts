@@ -5,7 +5,7 @@ export const prospecting: Translations['prospecting'] = {
   subtitle: 'Listes filtrées, prêtes à exporter',
   export_one: 'Exporter {{count, integer}} ligne',
   export_other: 'Exporter {{count, integer}} lignes',
-  source: 'Source : {{source}}. {{blindSpot}}',
+  source: 'Source : {{source}}. {{limitation}}',
   sourceLines: {
     parcels: 'Cadastre : le bâti récent peut manquer',
     diagnostics: 'ADEME : des F et G tout électrique ont pu être reclassés',

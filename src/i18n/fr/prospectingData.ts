@@ -16,7 +16,7 @@ export const prospectingData: Translations['prospectingData'] = {
     diagnostics: 'ADEME',
     permits: 'SDES, Sitadel',
   },
-  blindSpots: {
+  limitations: {
     parcels:
       'Le bâti récent peut manquer. Une parcelle à cheval sur deux zones affiche celle de son centre.',
     diagnostics:

@@ -37,7 +37,7 @@ export function ResultList({ dataset, rows, header, emptyState, onRowPress }: Pr
 
   const sourceText = t('prospecting.source', {
     source: t(`prospectingData.sources.${dataset}`),
-    blindSpot: t(`prospectingData.blindSpots.${dataset}`),
+    limitation: t(`prospectingData.limitations.${dataset}`),
   });
 
   return (
