@@ -11,7 +11,7 @@ export function MunicipalityButton({ label, onPress }: Props): ReactNode {
   return (
     <HeaderFieldButton onPress={onPress} style={styles.button}>
       <Icon name="location" size={18} color="accent" />
-      <AppText variant="rowTitle" numberOfLines={1} style={styles.label}>
+      <AppText variant="rowTitle" numberOfLines={2} style={styles.label}>
         {label}
       </AppText>
       <Icon name="chevron-down" size={16} color="textMuted" />
