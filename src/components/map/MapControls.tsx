@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { HelpTopic } from '../../domain/settings';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useMapSheetHeight } from '../../hooks/useMapSheetHeight';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useServices } from '../../hooks/useServices';
 import { useShowHelp } from '../../hooks/useShowHelp';
 import { useAppNavigation } from '../../navigation/routes';
@@ -32,6 +33,7 @@ export function MapControls({
 }: Props): ReactNode {
   const { t } = useLocalization();
   const { drawing } = useServices();
+  const { MapView } = usePlatform();
   const navigation = useAppNavigation();
   const showHelp = useShowHelp();
   const sheetHeight = useMapSheetHeight();
@@ -90,7 +92,7 @@ export function MapControls({
   return (
     <MapControlLayer
       top={topControls}
-      bottom={bottomControls}
+      bottom={MapView && bottomControls}
       bottomOffset={isAboveSheet ? sheetHeight : 0}
     />
   );
