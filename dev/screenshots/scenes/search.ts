@@ -80,6 +80,7 @@ export const scenes: Scene[] = [
       const label = app.t('municipalities.searchLabel');
       await openSearch(app, 'reference');
       await app.press(app.t('search.reference.lookUpCode'));
+      await app.capture('municipality-start');
       await captureAfterTyping(app, { label, text: 'r' }, 'municipality-results');
       for (const behavior of ['empty', 'timeout', 'refusal'] as const) {
         await app.setBehaviors({ municipalities: behavior });
