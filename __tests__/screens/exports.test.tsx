@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ExportRequest } from '../../src/domain/exports/exportRequest';
 import { buildExportRequest, listFilePaths, QUERIES } from '../support/exports';
-import { openProspecting } from '../support/prospectingScreen';
+import { openProspecting, searchRows } from '../support/prospectingScreen';
 import { openMenuEntry, press, renderApp } from '../support/renderApp';
 import { injectStorageFailure } from '../support/storageFailures';
 import { startTestServices } from '../support/testEnvironment';
@@ -161,4 +161,20 @@ it('opens the query in Prospecting when Run again finds nothing', async () => {
 
   expect(await screen.findByRole('tab', { name: 'Diagnostics', selected: true })).toBeVisible();
   expect(await screen.findByText('No results for these filters')).toBeOnTheScreen();
+});
+
+it('closes the text search of an earlier list on Edit the search', async () => {
+  const { device } = await saveOutdatedExport();
+  const { fakes } = await openProspecting('permits', { permitKinds: ['PD'] }, { device });
+  await searchRows('tilleuls');
+  await press('Back');
+  await openMenuEntry(/Saved exports/);
+  fakes.behaviors = { diagnostics: 'empty' };
+  await press(EXPORT_ROW_NAME);
+  await press('Run again');
+
+  await press('Edit the search');
+
+  await screen.findByText('No results for these filters');
+  expect(screen.queryByDisplayValue('tilleuls')).toBeNull();
 });

@@ -27,6 +27,7 @@ export function RerunDialog({ rerun }: Props): ReactNode {
   const canCancel = useDebouncedValue(state.status === 'running');
   const editAction = useAsyncAction(async ({ dataset, extent, ...settings }: ProspectingQuery) => {
     dismissRerun();
+    stores.resultSearchText.setState(null, true);
     await stores.prospecting.update((criteria) =>
       updateListSettings({ ...criteria, dataset, extent }, settings),
     );
