@@ -1,5 +1,5 @@
-import { formatISO } from 'date-fns/formatISO';
 import type { DocumentRecord } from '../../domain/documentRecord';
+import { toIsoDate } from '../../domain/prospecting/dateRange';
 import { createRecordFiles, type RecordFiles } from '../../storage/recordFiles';
 import type { ServiceContext } from '../serviceContext';
 
@@ -44,7 +44,7 @@ export function createDocumentRepository({ platform, stores }: ServiceContext): 
     updateRecord,
 
     savePdf({ id, municipality, parcelLabel }, title, content) {
-      const date = formatISO(new Date(), { representation: 'date' });
+      const date = toIsoDate(new Date());
       const nameParts = [title, municipality, parcelLabel, date];
       return saveFiles([{ nameParts, extension: 'pdf', content }], ([filePath]) =>
         updateRecord(id, { status: 'ready', filePath }),

@@ -1,4 +1,3 @@
-import { formatISO } from 'date-fns/formatISO';
 import { subYears } from 'date-fns/subYears';
 import { getPointBounds } from '../../domain/bounds';
 import { deduplicateByKey, mergeRecordLists, type RecordList } from '../../domain/collections';
@@ -11,6 +10,7 @@ import {
   type LandValueReport,
 } from '../../domain/landValue';
 import type { Parcel } from '../../domain/parcel';
+import { toIsoDate } from '../../domain/prospecting/dateRange';
 import {
   formatSectionId,
   isCoveredByDvf,
@@ -81,8 +81,8 @@ export async function loadLandValueReport(
   const summary = await summarizeLandValue(records, {
     parcelId: parcel.id,
     center,
-    startDate: formatISO(subYears(today, LAND_VALUE_PERIOD_YEARS), { representation: 'date' }),
-    endDate: formatISO(today, { representation: 'date' }),
+    startDate: toIsoDate(subYears(today, LAND_VALUE_PERIOD_YEARS)),
+    endDate: toIsoDate(today),
   });
   const isPartlyCovered = coveredSections.length < sections.length;
   return { ...summary, status: 'covered', isPartlyCovered, skippedCount };
