@@ -6,6 +6,7 @@ import {
   getCqlFilter,
   startProspectingServer,
 } from '../support/prospectingReplies';
+import { buildFeatureCollection, startProviderServer } from '../support/providerServer';
 
 const { bounds } = buildViewExtent(100);
 
@@ -76,6 +77,40 @@ it('files a section under its arrondissement', async () => {
 
   expect(records).toEqual([
     { inseeCode: '13203', municipality: 'Marseille', prefix: '812', section: '0D' },
+  ]);
+});
+
+it('lists each section once, under the arrondissement code in Paris', async () => {
+  const parisSheet = {
+    code_insee: '75056',
+    code_arr: '118',
+    nom_com: 'Paris',
+    com_abs: '000',
+    section: 'BJ',
+  };
+  const suburbSheet = {
+    code_insee: '93070',
+    code_arr: '000',
+    nom_com: 'Saint-Ouen',
+    com_abs: '000',
+    section: '0A',
+  };
+  const { sources } = await startProviderServer(() =>
+    buildFeatureCollection(
+      [parisSheet, parisSheet, suburbSheet].map((properties) => ({ properties })),
+    ),
+  );
+
+  const { records: sections } = await sources.parcels.listSections({
+    west: 2.33,
+    south: 48.89,
+    east: 2.35,
+    north: 48.91,
+  });
+
+  expect(sections).toEqual([
+    { inseeCode: '75118', municipality: 'Paris', prefix: '000', section: 'BJ' },
+    { inseeCode: '93070', municipality: 'Saint-Ouen', prefix: '000', section: '0A' },
   ]);
 });
 

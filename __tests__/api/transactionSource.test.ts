@@ -1,4 +1,4 @@
-import { buildFeatureCollection, startProviderServer } from '../support/providerServer';
+import { startProviderServer } from '../support/providerServer';
 
 const SECTION = { inseeCode: '10220', prefix: '000', section: '0E' };
 
@@ -72,39 +72,5 @@ describe('transactionSource', () => {
       kind: 'invalidResponse',
       source: 'transactions',
     });
-  });
-
-  it('lists each section once, under the arrondissement code in Paris', async () => {
-    const parisSheet = {
-      code_insee: '75056',
-      code_arr: '118',
-      nom_com: 'Paris',
-      com_abs: '000',
-      section: 'BJ',
-    };
-    const suburbSheet = {
-      code_insee: '93070',
-      code_arr: '000',
-      nom_com: 'Saint-Ouen',
-      com_abs: '000',
-      section: '0A',
-    };
-    const { sources } = await startProviderServer(() =>
-      buildFeatureCollection(
-        [parisSheet, parisSheet, suburbSheet].map((properties) => ({ properties })),
-      ),
-    );
-
-    const sections = await sources.transactions.listSections({
-      west: 2.33,
-      south: 48.89,
-      east: 2.35,
-      north: 48.91,
-    });
-
-    expect(sections).toEqual([
-      { inseeCode: '75118', municipality: 'Paris', prefix: '000', section: 'BJ' },
-      { inseeCode: '93070', municipality: 'Saint-Ouen', prefix: '000', section: '0A' },
-    ]);
   });
 });

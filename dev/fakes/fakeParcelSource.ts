@@ -7,6 +7,7 @@ import type { Bounds } from '../../src/domain/geo';
 import type { Parcel } from '../../src/domain/parcel';
 import { hasAreaRange, isAreaInRange, type AreaRange } from '../../src/domain/prospecting/filters';
 import { getExtentBounds, type SearchExtent } from '../../src/domain/prospecting/searchExtent';
+import { formatSectionId } from '../../src/domain/transaction';
 import { EMPTY_LIST, simulateListRequest, simulateRequest, type FakeContext } from './fakeContext';
 
 const EDITION_DATE = '2026-07-01';
@@ -84,8 +85,7 @@ export function createFakeParcelSource(context: FakeContext): ParcelSource {
     },
 
     listSections(bounds, signal) {
-      const findRecords = (): Parcel[] =>
-        deduplicateByKey(findParcels(bounds), ({ prefix, section }) => prefix + section);
+      const findRecords = (): Parcel[] => deduplicateByKey(findParcels(bounds), formatSectionId);
       return simulateListRequest(context, 'cadastre', findRecords, { signal });
     },
 

@@ -11,6 +11,7 @@ import type { Parcel } from '../domain/parcel';
 import { hasAreaRange, type AreaRange } from '../domain/prospecting/filters';
 import type { SectionWithMunicipality } from '../domain/prospecting/permitFilter';
 import type { SearchExtent } from '../domain/prospecting/searchExtent';
+import { formatSectionId } from '../domain/transaction';
 import type { ApiClients } from './apiClients';
 import { BUILDING_LAYER, PARCEL_LAYER, SECTION_LAYER, SHEET_EDITION_LAYER } from './cadastreLayers';
 import { matchAll, matchBounds, matchEqual } from './cql';
@@ -108,8 +109,10 @@ export function createParcelSource({ wfs }: ApiClients): ParcelSource {
       return { candidateCount, unmeasuredCount };
     },
 
-    listSections: (bounds, signal) =>
-      wfs.listFeatures(SECTION_LAYER, matchBounds('geom', bounds), { signal }),
+    async listSections(bounds, signal) {
+      const sheets = await wfs.listFeatures(SECTION_LAYER, matchBounds('geom', bounds), { signal });
+      return { ...sheets, records: deduplicateByKey(sheets.records, formatSectionId) };
+    },
 
     listBuildings: (bounds, options) =>
       wfs.listFeatures(BUILDING_LAYER, matchBounds('geom', bounds), options),

@@ -114,9 +114,10 @@ it('prints "Not covered" in Alsace', async () => {
 });
 
 it('warns when part of the radius is not covered', async () => {
-  environment.sources.transactions.listSections = async () => [
-    { inseeCode: '57001', prefix: '000', section: '01' },
-  ];
+  environment.sources.parcels.listSections = async () => ({
+    records: [{ inseeCode: '57001', prefix: '000', section: '01' }],
+    skippedCount: 0,
+  });
 
   expect(await readNotice([{}])).toContain('Part of the radius lies in a department');
 });

@@ -21,7 +21,8 @@ describe('land value', () => {
       skippedCount: 0,
     }));
     const sections = [parcel, { inseeCode, prefix: '000', section: 'ZA' }];
-    sources.transactions = { listSections: async () => sections, listSectionRows };
+    sources.parcels.listSections = async () => ({ records: sections, skippedCount: 0 });
+    sources.transactions = { listSectionRows };
     return { services, listSectionRows };
   }
 

@@ -70,10 +70,10 @@ export async function loadLandValueReport(
 ): Promise<LandValueReport> {
   if (!isCoveredByDvf(parcel.inseeCode)) return { status: 'notCovered' };
   const center = findInteriorPoint(parcel.geometry);
-  const nearbySections = await context.queryClient.fetchQuery({
+  const { records: nearbySections } = await context.queryClient.fetchQuery({
     queryKey: ['nearbySections', parcel.id],
     queryFn: () =>
-      context.sources.transactions.listSections(getPointBounds(center, LAND_VALUE_RADIUS_M)),
+      context.sources.parcels.listSections(getPointBounds(center, LAND_VALUE_RADIUS_M)),
   });
   const sections = deduplicateByKey([parcel, ...nearbySections], formatSectionId);
   const coveredSections = sections.filter((section) => isCoveredByDvf(section.inseeCode));
